@@ -1,0 +1,3 @@
+export * from './account';
+export * from './email';
+export * from './one-time-code';

@@ -1,0 +1,23 @@
+import { sql, type Expression } from 'kysely';
+import type { MutationContext, QueryContext } from '../operations/context';
+import type { AliasRow } from './tables';
+
+/** Builds an expression for the target of `id` if it is an alias, and otherwise for `id` itself. */
+export function resolveAlias(context: QueryContext, id: string): Expression<string> {
+  const targetId = context.database
+    .selectFrom('alias')
+    .select('alias.targetId')
+    .where('alias.storeId', '=', context.storeId)
+    .where('alias.id', '=', id);
+  return sql<string>`coalesce(${targetId}, ${id})`;
+}
+
+export async function insertAlias(
+  context: MutationContext,
+  alias: Pick<AliasRow, 'id' | 'targetId' | 'labelCode'>,
+): Promise<void> {
+  await context.database
+    .insertInto('alias')
+    .values({ ...alias, storeId: context.storeId, version: context.version })
+    .execute();
+}

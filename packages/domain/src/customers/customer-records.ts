@@ -1,0 +1,34 @@
+import type { QueryContext } from '../operations/context';
+import { requireRow } from '../operations/rows';
+import type { CustomerRow } from './tables';
+import { selectVisibleNationalId } from './visibility';
+
+export type Customer = Pick<
+  CustomerRow,
+  'id' | 'version' | 'fullName' | 'phone' | 'nationalId' | 'maskedNationalId' | 'note' | 'createdAt'
+>;
+
+export async function getCustomerOrThrow(
+  context: QueryContext,
+  customerId: string,
+): Promise<Customer> {
+  const customer = await context.database
+    .selectFrom('customer')
+    .select(['id', 'version', 'fullName', 'phone', 'maskedNationalId', 'note', 'createdAt'])
+    .select(selectVisibleNationalId(context.membership).as('nationalId'))
+    .where('storeId', '=', context.storeId)
+    .where('id', '=', customerId)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+  return requireRow(customer, `customerId=${customerId}`);
+}
+
+/** Accepts an absent `customerId`, which is a walk-in customer. */
+export async function assertCustomerExists(
+  context: QueryContext,
+  customerId: string | null | undefined,
+): Promise<void> {
+  if (customerId) {
+    await getCustomerOrThrow(context, customerId);
+  }
+}

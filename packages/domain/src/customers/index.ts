@@ -1,0 +1,2 @@
+export type { Customer } from './customer-records';
+export { selectVisibleNationalId } from './visibility';

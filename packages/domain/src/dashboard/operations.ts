@@ -1,0 +1,3 @@
+import { getDashboardSummary } from './get-dashboard-summary';
+
+export const dashboardQueries = { 'dashboard.summary': getDashboardSummary };

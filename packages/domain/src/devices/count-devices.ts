@@ -1,0 +1,24 @@
+import { defineQuery } from '../operations/define-operation';
+import { emptyInputSchema } from '../operations/schemas';
+
+export const countDevices = defineQuery({
+  permission: 'member',
+  input: emptyInputSchema,
+
+  async runQuery(context) {
+    const groups = await context.database
+      .selectFrom('device')
+      .select(({ fn }) => ['status', fn.countAll<number>().as('deviceCount')])
+      .where('storeId', '=', context.storeId)
+      .where('deletedAt', 'is', null)
+      .groupBy('status')
+      .execute();
+
+    const counts = new Map(groups.map(({ status, deviceCount }) => [status, deviceCount]));
+    return {
+      inStockCount: counts.get('in_stock') ?? 0,
+      soldCount: counts.get('sold') ?? 0,
+      totalCount: groups.reduce((total, { deviceCount }) => total + deviceCount, 0),
+    };
+  },
+});

@@ -1,0 +1,22 @@
+import { countDevices } from './count-devices';
+import { deleteDevice } from './delete-device';
+import { getDevice } from './get-device';
+import { identifyDevice } from './identify-device';
+import { listDevices } from './list-devices';
+import { purchaseDevice } from './purchase-device';
+import { sellDevice } from './sell-device';
+import { updateDevice } from './update-device';
+
+export const deviceQueries = {
+  'devices.count': countDevices,
+  'devices.get': getDevice,
+  'devices.identify': identifyDevice,
+  'devices.list': listDevices,
+};
+
+export const deviceMutations = {
+  'devices.delete': deleteDevice,
+  'devices.purchase': purchaseDevice,
+  'devices.sell': sellDevice,
+  'devices.update': updateDevice,
+};

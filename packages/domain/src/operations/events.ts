@@ -1,0 +1,13 @@
+import type { AuditRecordType } from '../audit/tables';
+
+/** A fact that a mutation reports to the server. The server turns events into notifications. */
+export type DomainEvent =
+  | { type: 'device_purchased'; deviceId: string; deviceName: string }
+  | { type: 'device_sold'; deviceId: string; deviceName: string; priceKurus: number }
+  | {
+      type: 'record_deleted';
+      recordType: AuditRecordType;
+      recordName: string;
+      auditEntryId: string;
+    }
+  | { type: 'mutation_rejected'; mutationId: string; operationName: string };

@@ -1,0 +1,43 @@
+import { auditQueries } from '../audit/operations';
+import { cashMutations, cashQueries } from '../cash/operations';
+import { customerMutations, customerQueries } from '../customers/operations';
+import { dashboardQueries } from '../dashboard/operations';
+import { deviceMutations, deviceQueries } from '../devices/operations';
+import { rejectionMutations, rejectionQueries } from '../rejected-mutations/operations';
+import { transactionMutations, transactionQueries } from '../transactions/operations';
+
+export const queries = {
+  ...auditQueries,
+  ...cashQueries,
+  ...customerQueries,
+  ...dashboardQueries,
+  ...deviceQueries,
+  ...rejectionQueries,
+  ...transactionQueries,
+};
+
+export const mutations = {
+  ...cashMutations,
+  ...customerMutations,
+  ...deviceMutations,
+  ...rejectionMutations,
+  ...transactionMutations,
+};
+
+type Queries = typeof queries;
+export type QueryName = keyof Queries;
+export type QueryInput<Name extends QueryName> = Parameters<Queries[Name]['runQuery']>[1];
+export type QueryOutput<Name extends QueryName> = Awaited<ReturnType<Queries[Name]['runQuery']>>;
+
+type Mutations = typeof mutations;
+export type MutationName = keyof Mutations;
+export type MutationInput<Name extends MutationName> = Parameters<
+  Mutations[Name]['applyMutation']
+>[1];
+export type MutationOutput<Name extends MutationName> = Awaited<
+  ReturnType<Mutations[Name]['applyMutation']>
+>;
+
+export function isMutationName(name: string): name is MutationName {
+  return Object.hasOwn(mutations, name);
+}

@@ -1,0 +1,22 @@
+import type { AliasRow } from './aliases/tables';
+import type { AuditEntryRow } from './audit/tables';
+import type { CashMovementRow } from './cash/tables';
+import type { CustomerRow } from './customers/tables';
+import type { DeviceRow } from './devices/tables';
+import type { MemberProfileRow } from './memberships/tables';
+import type { RejectedMutationRow } from './rejected-mutations/tables';
+import type { DeviceTransactionRow } from './transactions/tables';
+
+/** The tables that exist both in PostgreSQL and in the phone's replica. */
+export interface StoreTables {
+  alias: AliasRow;
+  auditEntry: AuditEntryRow;
+  cashMovement: CashMovementRow;
+  customer: CustomerRow;
+  device: DeviceRow;
+  deviceTransaction: DeviceTransactionRow;
+  memberProfile: MemberProfileRow;
+  rejectedMutation: RejectedMutationRow;
+}
+
+export type SyncedTableName = keyof StoreTables;

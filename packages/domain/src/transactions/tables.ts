@@ -1,0 +1,28 @@
+import type { PaymentMethod } from '../cash/tables';
+import type { SyncedRow } from '../operations/synced-row';
+import type { PlainDate, Timestamp } from '../values/period';
+
+export type TransactionKind =
+  'purchase' | 'opening_stock' | 'transfer_in' | 'sale' | 'return' | 'transfer_out' | 'write_off';
+
+export interface DeviceTransactionRow extends SyncedRow {
+  deviceId: string;
+  /** The position in the device's history. Phones' clocks differ, so `createdAt` cannot order it. */
+  sequenceNumber: number;
+  kind: TransactionKind;
+  /** Null if the transaction has no price, or if it is a cost that the member may not see. */
+  priceKurus: number | null;
+  priceEnteredBy: string;
+  /** How a purchase was paid. The payments of a sale are its cash movements. */
+  paymentMethod: PaymentMethod | null;
+  customerId: string | null;
+  /** The transaction that started the cycle. Null on that transaction itself. */
+  purchaseId: string | null;
+  /** On a return, the returned sale. On a purchase, the sale that took it as a trade-in. */
+  saleId: string | null;
+  note: string | null;
+  businessDate: PlainDate;
+  createdBy: string;
+  createdAt: Timestamp;
+  deletedAt: Timestamp | null;
+}

@@ -1,0 +1,84 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { AuditedRecord } from '../audit/record-change';
+import type { AuditRecordType } from '../audit/tables';
+import { getDeviceName } from '../devices/device-text';
+import type { DeviceRow } from '../devices/tables';
+import { getCreationColumns, type MutationContext, type QueryContext } from '../operations/context';
+import { requireRow } from '../operations/rows';
+import type { StoreTables } from '../tables';
+import { getBusinessDate } from '../values/period';
+import type { DeviceTransactionRow, TransactionKind } from './tables';
+
+type NewTransaction = Pick<DeviceTransactionRow, 'id' | 'deviceId' | 'kind' | 'priceKurus'> &
+  Partial<DeviceTransactionRow>;
+
+const AUDIT_RECORD_TYPES: Partial<Record<TransactionKind, AuditRecordType>> = {
+  sale: 'sale',
+  return: 'return',
+  write_off: 'write_off',
+};
+
+export function insertTransaction(
+  context: MutationContext,
+  transaction: NewTransaction,
+): Promise<DeviceTransactionRow> {
+  const nextSequenceNumber = context.database
+    .selectFrom('deviceTransaction')
+    .select(sql<number>`count(*) + 1`.as('sequenceNumber'))
+    .where('deviceId', '=', transaction.deviceId);
+  return context.database
+    .insertInto('deviceTransaction')
+    .values({
+      ...getCreationColumns(context),
+      sequenceNumber: nextSequenceNumber,
+      priceEnteredBy: context.membership.userId,
+      businessDate: getBusinessDate(context.occurredAt),
+      ...transaction,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+// These rows are not redacted. They serve mutations, and no query may return them.
+function selectTransactions(
+  context: QueryContext,
+): SelectQueryBuilder<StoreTables, 'deviceTransaction', DeviceTransactionRow> {
+  return context.database
+    .selectFrom('deviceTransaction')
+    .selectAll()
+    .where('storeId', '=', context.storeId)
+    .where('deletedAt', 'is', null);
+}
+
+export async function getTransactionOrThrow(
+  context: QueryContext,
+  transactionId: string,
+): Promise<DeviceTransactionRow> {
+  const transaction = await selectTransactions(context)
+    .where('id', '=', transactionId)
+    .executeTakeFirst();
+  return requireRow(transaction, `transactionId=${transactionId}`);
+}
+
+/** Returns the device's transactions, newest first. */
+export function listDeviceTransactions(
+  context: QueryContext,
+  deviceId: string,
+): Promise<DeviceTransactionRow[]> {
+  return selectTransactions(context)
+    .where('deviceId', '=', deviceId)
+    .orderBy('sequenceNumber', 'desc')
+    .execute();
+}
+
+export function toAuditedRecord(
+  transaction: DeviceTransactionRow,
+  device: DeviceRow,
+): AuditedRecord {
+  return {
+    recordType: AUDIT_RECORD_TYPES[transaction.kind] ?? 'purchase',
+    recordId: transaction.id,
+    recordName: getDeviceName(device),
+    deviceId: device.id,
+  };
+}
