@@ -1,0 +1,16 @@
+import { sql } from 'kysely';
+import type { ServerDatabase } from '../database/tables';
+import { CHANGE_CHANNEL } from '../sync/change-listener';
+
+/** Makes the users' phones fetch their account, and their cached server lists, again. */
+export async function markAccountsChanged(
+  transaction: ServerDatabase,
+  userIds: string[],
+): Promise<void> {
+  // Locking in id order prevents a deadlock between two stores that share members.
+  await sql`
+    update "user" set version = version + 1
+    where id in (select id from "user" where id = any(${userIds}) order by id for no key update)
+    returning pg_notify(${CHANGE_CHANNEL}, id::text)
+  `.execute(transaction);
+}

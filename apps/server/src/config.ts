@@ -1,0 +1,43 @@
+import { number, object, string } from 'yup';
+import { parseEnvironment, type Environment } from './environment';
+
+export interface ServerConfig {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  /** The origin that phones and customers reach the server at, without a trailing slash. */
+  publicUrl: string;
+  /** The root of every key that the server derives. */
+  secret: string;
+  /** The number of reverse proxies whose `X-Forwarded-For` entries are trusted. */
+  trustedProxyCount: number;
+  maxRequestsPerMinute: number;
+}
+
+const environmentSchema = object({
+  DATABASE_URL: string().required(),
+  HOST: string().default('127.0.0.1'),
+  PORT: number().integer().min(0).max(65_535).default(3000),
+  PUBLIC_URL: string()
+    .matches(
+      /^https?:\/\/[^/\s]+\/?$/,
+      'PUBLIC_URL must be an origin, such as https://shop.example.com',
+    )
+    .required(),
+  APP_SECRET: string().min(32).required(),
+  TRUSTED_PROXY_COUNT: number().integer().min(0).default(0),
+  MAX_REQUESTS_PER_MINUTE: number().integer().positive().default(6000),
+});
+
+export function readServerConfig(environment: Environment): ServerConfig {
+  const variables = parseEnvironment(environmentSchema, environment);
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    host: variables.HOST,
+    port: variables.PORT,
+    publicUrl: variables.PUBLIC_URL.replace(/\/$/, ''),
+    secret: variables.APP_SECRET,
+    trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
+    maxRequestsPerMinute: variables.MAX_REQUESTS_PER_MINUTE,
+  };
+}

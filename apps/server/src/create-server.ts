@@ -1,0 +1,61 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import { MAX_REQUEST_BODY_BYTES } from '@phone-shop/domain';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import { registerErrorHandler } from './api/errors';
+import { registerApi } from './api/register-api';
+import type { ServerConfig } from './config';
+import { connectDatabase } from './database/connect-database';
+import { migrateDatabase } from './database/migrate-database';
+import type { ServerContext } from './server-context';
+import type { ServerServices } from './services';
+import { ChangeListener } from './sync/change-listener';
+
+// Below this size, compression costs more time than the transfer that it saves.
+const COMPRESSION_THRESHOLD_BYTES = 32 * 1024;
+
+export interface Server {
+  app: FastifyInstance;
+  context: ServerContext;
+}
+
+/** Connects to PostgreSQL, migrates it and builds the HTTP app. The caller starts listening. */
+export async function createServer(
+  config: ServerConfig,
+  services: ServerServices,
+): Promise<Server> {
+  const database = await connectDatabase(config.databaseUrl, services.logger);
+  await migrateDatabase(database);
+  const changeListener = new ChangeListener(config.databaseUrl, services.logger);
+  await changeListener.connect();
+  const context: ServerContext = { ...services, config, database, changeListener };
+
+  const loggerInstance: FastifyBaseLogger = services.logger;
+  const app = Fastify({
+    loggerInstance,
+    // A query's URL holds its input, which can be a customer's name or phone number.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_REQUEST_BODY_BYTES,
+    trustProxy: (_address, hopIndex) => hopIndex < config.trustedProxyCount,
+  });
+  app.addHook('preClose', () => changeListener.close());
+  app.addHook('onClose', () => database.destroy());
+
+  await app.register(helmet);
+  await app.register(rateLimit, { max: config.maxRequestsPerMinute, timeWindow: '1 minute' });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: COMPRESSION_THRESHOLD_BYTES,
+    globalDecompression: false,
+  });
+  registerErrorHandler(app);
+
+  app.get('/health', async () => {
+    await sql`select 1`.execute(database);
+    return { status: 'ok' };
+  });
+  registerApi(app, context);
+  return { app, context };
+}

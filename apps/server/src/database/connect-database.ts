@@ -1,0 +1,89 @@
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { StartupError } from '../environment';
+import { toConnectionError, toQueryError } from './errors';
+import type { ServerDatabase } from './tables';
+
+const POOL_SIZE = 16;
+const CONNECTION_TIMEOUT_MS = 5000;
+const MAX_PREPARED_STATEMENT_COUNT = 1000;
+const MAX_PREPARED_PARAMETER_COUNT = 100;
+
+function createTypeParsers(): pg.TypeOverrides {
+  const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(INT8, Number);
+  types.setTypeParser(NUMERIC, Number);
+  types.setTypeParser(DATE, String);
+  types.setTypeParser(TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
+  return types;
+}
+
+const statementNames = new Map<string, string>();
+
+/** Returns a name that makes pg prepare the statement once per connection, within fixed limits. */
+function getStatementName(text: string, parameterCount: number): string | undefined {
+  const isPreparable = parameterCount > 0 && parameterCount <= MAX_PREPARED_PARAMETER_COUNT;
+  if (
+    isPreparable &&
+    !statementNames.has(text) &&
+    statementNames.size < MAX_PREPARED_STATEMENT_COUNT
+  ) {
+    statementNames.set(text, `statement_${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
+  const client = await pool.connect().catch((error: unknown) => {
+    throw toConnectionError(error);
+  });
+  function runQuery(text: string, values: unknown[]): Promise<pg.QueryResult> {
+    return client
+      .query({ text, values, name: getStatementName(text, values.length) })
+      .catch((error: unknown) => {
+        throw toQueryError(error);
+      });
+  }
+  // The cast omits the cursor overload of `query`, which only Kysely's `stream()` calls.
+  return {
+    query: runQuery as unknown as PostgresPoolClient['query'],
+    release: (isBroken) => client.release(isBroken),
+  };
+}
+
+export function createUnreachableDatabaseError(databaseUrl: string, cause: unknown): StartupError {
+  const address = URL.canParse(databaseUrl) ? new URL(databaseUrl).host : 'an invalid address';
+  const { message, code } = cause as NodeJS.ErrnoException;
+  return new StartupError(
+    `Cannot connect to PostgreSQL at ${address} (${message || code}). Start PostgreSQL, or set DATABASE_URL to postgres://user:password@host:5432/database.`,
+  );
+}
+
+export async function connectDatabase(
+  databaseUrl: string,
+  logger: Logger,
+): Promise<ServerDatabase> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: POOL_SIZE,
+    types: createTypeParsers(),
+  });
+  // Without these listeners, a lost connection ends the process. The pool repeats a client's error.
+  pool.on('connect', (client) =>
+    client.on('error', (err) => logger.warn({ err }, 'PostgreSQL connection lost')),
+  );
+  pool.on('error', () => undefined);
+
+  try {
+    await pool.query('select 1');
+  } catch (error) {
+    throw createUnreachableDatabaseError(databaseUrl, error);
+  }
+  const dialect = new PostgresDialect({
+    pool: { connect: () => acquireClient(pool), end: () => pool.end(), options: pool.options },
+  });
+  return new Kysely({ dialect });
+}

@@ -1,0 +1,11 @@
+import type { StoreTables } from '@phone-shop/domain';
+import type { Kysely } from 'kysely';
+import type { AccountTables } from '../accounts/tables';
+import type { AuthTables } from '../auth/tables';
+import type { MembershipTables } from '../memberships/tables';
+import type { SyncTables } from '../sync/tables';
+
+export interface ServerTables
+  extends StoreTables, AccountTables, AuthTables, MembershipTables, SyncTables {}
+
+export type ServerDatabase = Kysely<ServerTables>;

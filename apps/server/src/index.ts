@@ -1,0 +1,10 @@
+export { createLogger } from './adapters/logger';
+export { systemClock } from './adapters/system-clock';
+export type { ServerRouter } from './api/server-router';
+export { createSession, type Credentials } from './auth/sessions';
+export { readServerConfig, type ServerConfig } from './config';
+export { createServer, type Server } from './create-server';
+export { createUnreachableDatabaseError } from './database/connect-database';
+export { runProcess } from './run-process';
+export type { ServerContext } from './server-context';
+export type * from './services';

@@ -1,0 +1,33 @@
+import type { Permission, Role, Timestamp } from '@phone-shop/domain';
+import type { Generated } from 'kysely';
+
+interface StoreRow {
+  id: string;
+  ownerId: string;
+  name: string;
+  phone: string;
+  city: string;
+  taxNumber: string | null;
+  version: Generated<number>;
+  /** Changes when the database is restored from a backup. */
+  epoch: Generated<string>;
+  createdAt: Timestamp;
+}
+
+export type MembershipStatus = 'invited' | 'active' | 'removed';
+
+interface MembershipRow {
+  id: Generated<string>;
+  storeId: string;
+  userId: string | null;
+  inviteEmail: string;
+  role: Role;
+  permissions: Permission[];
+  status: MembershipStatus;
+  createdAt: Timestamp;
+}
+
+export interface MembershipTables {
+  membership: MembershipRow;
+  store: StoreRow;
+}

@@ -1,0 +1,194 @@
+// Each foreign key between store rows includes "storeId", so no row can refer to another store.
+export const tradingSql = `
+  create domain price as bigint check (value between 1 and 1000000000);
+  create domain "paymentMethod" as text check (value in ('cash', 'card', 'transfer'));
+
+  create table "mutationOutcome" (
+    "storeId" uuid not null references store on delete cascade,
+    id uuid not null,
+    "resultJson" text,
+    "errorCode" text,
+    primary key ("storeId", id),
+    check (("resultJson" is null) <> ("errorCode" is null))
+  );
+
+  create table "rejectedMutation" (
+    id uuid primary key,
+    "storeId" uuid not null references store on delete cascade,
+    version bigint not null,
+    "operationName" text not null,
+    "inputJson" text not null,
+    "errorCode" text not null,
+    "createdBy" uuid not null,
+    "createdAt" timestamptz not null,
+    "authorDismissedAt" timestamptz,
+    "ownerDismissedAt" timestamptz
+  );
+  create index on "rejectedMutation" ("storeId", version, id);
+
+  create table "auditEntry" (
+    id uuid primary key,
+    "storeId" uuid not null references store on delete cascade,
+    version bigint not null,
+    action text not null check (action in ('updated', 'deleted')),
+    "recordType" text not null,
+    "recordId" uuid not null,
+    "recordName" text not null,
+    "deviceId" uuid,
+    "changesJson" text not null,
+    "createdBy" uuid not null,
+    "createdAt" timestamptz not null
+  );
+  create index on "auditEntry" ("storeId", version, id);
+  create index on "auditEntry" ("storeId", "createdAt", id);
+
+  create table alias (
+    id uuid primary key,
+    "storeId" uuid not null references store on delete cascade,
+    version bigint not null,
+    "targetId" uuid not null,
+    "labelCode" text
+  );
+  create index on alias ("storeId", version, id);
+  create unique index on alias ("labelCode", "storeId");
+
+  create table customer (
+    id uuid primary key,
+    "storeId" uuid not null references store on delete cascade,
+    version bigint not null,
+    "fullName" text not null check ("fullName" <> ''),
+    phone text,
+    "nationalId" text,
+    "maskedNationalId" text,
+    note text,
+    "searchText" text not null,
+    "createdBy" uuid not null,
+    "createdAt" timestamptz not null,
+    "deletedAt" timestamptz,
+    unique ("storeId", id)
+  );
+  create index on customer ("storeId", version, id);
+  create index on customer ("storeId", "createdAt", id) where "deletedAt" is null;
+
+  create table device (
+    id uuid primary key,
+    "storeId" uuid not null references store on delete cascade,
+    version bigint not null,
+    imei text check (imei ~ '^[0-9]{15}$'),
+    imei2 text check (imei2 ~ '^[0-9]{15}$' and imei2 <> imei),
+    serial text check (serial ~ '^[A-Z0-9]{4,30}$'),
+    "labelCode" text not null check (length("labelCode") = 10),
+    "catalogModelId" text,
+    type text not null check (type in ('phone', 'tablet', 'smart')),
+    brand text,
+    "modelText" text not null check ("modelText" <> ''),
+    colour text,
+    "storageGb" integer check ("storageGb" > 0),
+    condition text not null check (condition in ('new', 'used', 'refurbished')),
+    "batteryHealthPercent" integer check ("batteryHealthPercent" between 1 and 100),
+    "replacedParts" text,
+    "warrantyEnd" date,
+    "listPriceKurus" price,
+    "isPublic" boolean not null,
+    "registryStatus" text not null check ("registryStatus" in (
+      'registered', 'unregistered', 'refurbished', 'cloned', 'blocked', 'unknown', 'unchecked'
+    )),
+    "registryModelText" text,
+    "registryCheckedAt" timestamptz,
+    status text not null check (status in ('in_stock', 'sold', 'transferred', 'written_off')),
+    "statusChangedAt" timestamptz not null,
+    "purchaseId" uuid not null,
+    "saleId" uuid,
+    "stockedAt" timestamptz not null,
+    "searchText" text not null,
+    "identifierText" text not null,
+    "createdBy" uuid not null,
+    "createdAt" timestamptz not null,
+    "deletedAt" timestamptz,
+    unique ("storeId", id),
+    check (imei is not null or serial is not null),
+    check ((status = 'sold') = ("saleId" is not null))
+  );
+  create index on device ("storeId", version, id);
+  create unique index on device ("storeId", imei) where "deletedAt" is null and imei is not null;
+  create unique index on device ("storeId", imei2) where "deletedAt" is null and imei2 is not null;
+  create unique index on device ("storeId", serial)
+    where "deletedAt" is null and serial is not null;
+  -- A transferred device shares its label with its record in the destination store.
+  create unique index on device ("labelCode") where "deletedAt" is null and status <> 'transferred';
+  create unique index on device ("storeId", "labelCode") where "deletedAt" is null;
+  create index on device ("storeId", "statusChangedAt", id) where "deletedAt" is null;
+  create index on device ("storeId", status, "statusChangedAt", id) where "deletedAt" is null;
+
+  create table "deviceTransaction" (
+    id uuid primary key,
+    "storeId" uuid not null references store on delete cascade,
+    version bigint not null,
+    "deviceId" uuid not null,
+    "sequenceNumber" integer not null,
+    kind text not null check (kind in (
+      'purchase', 'opening_stock', 'transfer_in', 'sale', 'return', 'transfer_out', 'write_off'
+    )),
+    "priceKurus" price,
+    "priceEnteredBy" uuid not null,
+    "paymentMethod" "paymentMethod",
+    "customerId" uuid,
+    "purchaseId" uuid,
+    "saleId" uuid,
+    note text,
+    "businessDate" date not null,
+    "createdBy" uuid not null,
+    "createdAt" timestamptz not null,
+    "deletedAt" timestamptz,
+    unique ("storeId", id),
+    unique ("deviceId", "sequenceNumber"),
+    foreign key ("storeId", "deviceId") references device ("storeId", id),
+    foreign key ("storeId", "customerId") references customer ("storeId", id),
+    foreign key ("storeId", "purchaseId") references "deviceTransaction" ("storeId", id),
+    foreign key ("storeId", "saleId") references "deviceTransaction" ("storeId", id),
+    check (kind not in ('purchase', 'sale', 'return') or "priceKurus" is not null),
+    check ((kind in ('purchase', 'opening_stock', 'transfer_in')) = ("purchaseId" is null))
+  );
+  create index on "deviceTransaction" ("storeId", version, id);
+  create index on "deviceTransaction" ("customerId", "createdAt", id)
+    where "customerId" is not null;
+  create index on "deviceTransaction" ("storeId", kind, "businessDate") include ("priceKurus")
+    where "deletedAt" is null;
+
+  alter table device
+    add foreign key ("storeId", "purchaseId") references "deviceTransaction" ("storeId", id)
+      deferrable initially deferred,
+    add foreign key ("storeId", "saleId") references "deviceTransaction" ("storeId", id);
+
+  create table "cashMovement" (
+    id uuid primary key,
+    "storeId" uuid not null references store on delete cascade,
+    version bigint not null,
+    direction text not null check (direction in ('in', 'out')),
+    category text not null check (category in (
+      'device_purchase', 'device_sale', 'accessory_purchase', 'accessory_sale',
+      'receivable_payment', 'other_income', 'expense', 'repair', 'refund'
+    )),
+    "amountKurus" bigint not null check ("amountKurus" > 0),
+    "paymentMethod" "paymentMethod" not null,
+    "sourceId" uuid,
+    "deviceId" uuid,
+    "accessoryId" uuid,
+    "saleId" uuid,
+    "purchaseId" uuid,
+    note text,
+    "businessDate" date not null,
+    "createdBy" uuid not null,
+    "createdAt" timestamptz not null,
+    "reversedAt" timestamptz,
+    foreign key ("storeId", "deviceId") references device ("storeId", id),
+    foreign key ("storeId", "saleId") references "deviceTransaction" ("storeId", id),
+    foreign key ("storeId", "purchaseId") references "deviceTransaction" ("storeId", id)
+  );
+  create index on "cashMovement" ("storeId", version, id);
+  create index on "cashMovement" ("sourceId") where "sourceId" is not null;
+  create index on "cashMovement" ("deviceId") where "deviceId" is not null;
+  create index on "cashMovement" ("storeId", "createdAt", id);
+  create index on "cashMovement" ("storeId", "businessDate", direction, "paymentMethod")
+    include ("amountKurus") where "reversedAt" is null;
+`;

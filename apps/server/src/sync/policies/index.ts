@@ -1,0 +1,10 @@
+import type { StoreTables, SyncedTableName } from '@phone-shop/domain';
+import type { SyncPolicies } from './sync-policy';
+import { tradingPolicies } from './trading';
+
+export const SYNC_POLICIES: SyncPolicies<StoreTables> = {
+  ...tradingPolicies,
+};
+
+/** In code-unit order, which is the table order of a pull. */
+export const SYNCED_TABLE_NAMES = (Object.keys(SYNC_POLICIES) as SyncedTableName[]).sort();

@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import type { ServerDatabase } from '../database/tables';
+import { createNotMemberError } from '../memberships/membership-records';
+import { CHANGE_CHANNEL } from './change-listener';
+
+export interface StoreLock {
+  transaction: ServerDatabase;
+  storeId: string;
+  storeEpoch: string;
+  /** The version of every row that the transaction writes. */
+  version: number;
+}
+
+/**
+ * Increments the store's version. The row lock serializes the store's writers until the commit,
+ * which then wakes the long poll of every phone except the one of `originSessionId`.
+ */
+export async function lockStore(
+  transaction: ServerDatabase,
+  storeId: string,
+  originSessionId = '',
+): Promise<StoreLock> {
+  const {
+    rows: [store],
+  } = await sql<{ version: number; epoch: string }>`
+    update store set version = version + 1 where id = ${storeId}
+    returning version, epoch, pg_notify(${CHANGE_CHANNEL}, ${`${storeId} ${originSessionId}`})
+  `.execute(transaction);
+  if (!store) {
+    throw createNotMemberError(storeId);
+  }
+  return { transaction, storeId, storeEpoch: store.epoch, version: store.version };
+}

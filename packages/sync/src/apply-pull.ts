@@ -1,0 +1,140 @@
+import type { PullPage, RowIds, SyncedTableName, TableRows } from '@phone-shop/domain';
+import { sql, type Expression } from 'kysely';
+import { hasQueuedMutation } from './replica/outbox';
+import { eraseStoreRows } from './replica/store-state';
+import type { ReplicaDatabase } from './replica/tables';
+import { publishReload, type SyncContext } from './sync-context';
+
+export async function stageRows(
+  database: ReplicaDatabase,
+  storeId: string,
+  tables: TableRows[],
+): Promise<void> {
+  if (tables.length === 0) {
+    return;
+  }
+  const stagedRows = tables.map(({ tableName, columns, rows }) => ({
+    storeId,
+    tableName,
+    columnsJson: JSON.stringify(columns),
+    rowsJson: JSON.stringify(rows),
+  }));
+  await database.insertInto('stagedRows').values(stagedRows).execute();
+}
+
+interface JsonRows {
+  tableName: SyncedTableName;
+  columns: string[];
+  rowsJson: Expression<unknown>;
+}
+
+/** Upserts a JSON array of rows in one statement, skipping what only a newer server knows. */
+export async function upsertJsonRows(
+  context: SyncContext,
+  database: ReplicaDatabase,
+  { tableName, columns, rowsJson }: JsonRows,
+): Promise<void> {
+  const knownColumns = columns.filter((column) =>
+    context.syncedColumns.get(tableName)?.includes(column),
+  );
+  if (knownColumns.length === 0) {
+    return;
+  }
+  const columnNames = knownColumns.map((column) => sql.id(column));
+  const values = knownColumns.map((column) => sql`value ->> ${sql.lit(columns.indexOf(column))}`);
+  await sql`
+    insert or replace into ${sql.table(tableName)} (${sql.join(columnNames)})
+    select ${sql.join(values)} from json_each(${rowsJson})
+  `.execute(database);
+}
+
+async function moveStagedRows(
+  context: SyncContext,
+  transaction: ReplicaDatabase,
+  storeId: string,
+): Promise<SyncedTableName[]> {
+  const batches = await transaction
+    .selectFrom('stagedRows')
+    .select(['sequenceNumber', 'tableName', 'columnsJson'])
+    .where('storeId', '=', storeId)
+    .orderBy('sequenceNumber')
+    .execute();
+
+  for (const { sequenceNumber, tableName, columnsJson } of batches) {
+    const rowsJson = transaction
+      .selectFrom('stagedRows')
+      .select('rowsJson')
+      .where('sequenceNumber', '=', sequenceNumber);
+    await upsertJsonRows(context, transaction, {
+      tableName,
+      columns: JSON.parse(columnsJson) as string[],
+      rowsJson,
+    });
+    await transaction
+      .deleteFrom('stagedRows')
+      .where('sequenceNumber', '=', sequenceNumber)
+      .execute();
+  }
+  return batches.map(({ tableName }) => tableName);
+}
+
+interface CompletePull {
+  storeId: string;
+  lastPage: PullPage;
+  isReload: boolean;
+  pendingRows: RowIds[];
+}
+
+async function writePull(
+  context: SyncContext,
+  transaction: ReplicaDatabase,
+  { storeId, lastPage, isReload, pendingRows }: CompletePull,
+): Promise<Set<SyncedTableName>> {
+  if (isReload) {
+    await eraseStoreRows(transaction, context.syncedColumns, storeId);
+  }
+  const pendingTableNames = pendingRows.map(({ tableName }) => tableName as SyncedTableName);
+  for (const tableName of pendingTableNames) {
+    await transaction
+      .deleteFrom(tableName)
+      .where('storeId', '=', storeId)
+      .where('version', 'is', null)
+      .execute();
+  }
+
+  await stageRows(transaction, storeId, lastPage.tables);
+  const pulledTableNames = await moveStagedRows(context, transaction, storeId);
+  await transaction
+    .replaceInto('storeState')
+    .values({
+      storeId,
+      storeEpoch: lastPage.storeEpoch,
+      cursorJson: JSON.stringify(lastPage.cursor),
+      membershipJson: JSON.stringify(lastPage.membership),
+    })
+    .execute();
+  return new Set([...pendingTableNames, ...pulledTableNames]);
+}
+
+/**
+ * Replaces the pending rows with the server's rows and stores the cursor, in one transaction.
+ * Returns false, having written nothing, if a mutation was queued since the push.
+ */
+export async function applyPull(context: SyncContext, pull: CompletePull): Promise<boolean> {
+  const { storeId, isReload } = pull;
+  const tableNames = await context.database.transaction().execute(async (transaction) => {
+    const isBlocked = await hasQueuedMutation(transaction, storeId);
+    return isBlocked ? null : writePull(context, transaction, pull);
+  });
+  if (!tableNames) {
+    return false;
+  }
+
+  if (isReload) {
+    await sql`pragma optimize = 0x10002`.execute(context.database);
+    await publishReload(context, storeId);
+  } else if (tableNames.size > 0) {
+    context.publishChange({ storeId, tableNames, isReload });
+  }
+  return true;
+}

@@ -1,0 +1,38 @@
+import type { SyncedTableName } from '@phone-shop/domain';
+import {
+  OperationNodeTransformer,
+  type KyselyPlugin,
+  type PluginTransformQueryArgs,
+  type PluginTransformResultArgs,
+  type QueryResult,
+  type RootOperationNode,
+  type TableNode,
+  type UnknownRow,
+} from 'kysely';
+
+/** Collects the tables that statements name, so that a write invalidates only its readers. */
+export class TableTrackingPlugin extends OperationNodeTransformer implements KyselyPlugin {
+  readonly tableNames = new Set<SyncedTableName>();
+  private readonly access: 'read' | 'write';
+
+  constructor(access: 'read' | 'write') {
+    super();
+    this.access = access;
+  }
+
+  transformQuery({ node }: PluginTransformQueryArgs): RootOperationNode {
+    if (this.access === 'read' || node.kind !== 'SelectQueryNode') {
+      this.transformNode(node);
+    }
+    return node;
+  }
+
+  transformResult({ result }: PluginTransformResultArgs): Promise<QueryResult<UnknownRow>> {
+    return Promise.resolve(result);
+  }
+
+  protected override transformTable(node: TableNode): TableNode {
+    this.tableNames.add(node.table.identifier.name as SyncedTableName);
+    return node;
+  }
+}
