@@ -1,0 +1,24 @@
+import BottomSheet, { type BottomSheetMethods } from '@expo/ui/community/bottom-sheet';
+import { useImperativeHandle, useRef, type ReactNode } from 'react';
+import type { BottomSheetProps } from '../services';
+
+/** A SwiftUI sheet on iOS and a Material modal bottom sheet on Android, sized to its content. */
+export function NativeBottomSheet({
+  ref,
+  backgroundColor,
+  onClose,
+  children,
+}: BottomSheetProps): ReactNode {
+  const sheetRef = useRef<BottomSheetMethods>(null);
+  useImperativeHandle(ref, () => ({ close: () => sheetRef.current?.close() }));
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      enablePanDownToClose
+      backgroundStyle={{ backgroundColor }}
+      onClose={onClose}
+    >
+      {children}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,1 @@
+export { EditCashEntryScreen as default } from '../../../../features/cash/edit-cash-entry-screen';

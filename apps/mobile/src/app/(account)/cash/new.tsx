@@ -1,0 +1,1 @@
+export { NewCashEntryScreen as default } from '../../../features/cash/new-cash-entry-screen';

@@ -1,0 +1,1 @@
+export { EditDeviceScreen as default } from '../../../../features/devices/edit-device-screen';

@@ -1,0 +1,1 @@
+export { ChooseDeviceScreen as default } from '../../../features/sales/choose-device-screen';

@@ -1,0 +1,1 @@
+export { NeedsAttentionScreen as default } from '../../features/sync/needs-attention-screen';

@@ -1,0 +1,1 @@
+export { CorrectTransactionScreen as default } from '../../../../features/transactions/correct-transaction-screen';

@@ -1,0 +1,1 @@
+export { TransactionResultScreen as default } from '../../../../features/transactions/transaction-result-screen';

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import PlusIcon from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocalQuery } from '../../data';
+import { Button, Card, Column, DeviceIllustration, Row, Text } from '../../ui';
+
+/** Renders only while the store has no device. */
+export function FirstDeviceCard(): ReactNode {
+  const { t } = useTranslation();
+  const devices = useLocalQuery('devices.list', { limit: 1 }).data?.items;
+  if (devices?.length !== 0) {
+    return null;
+  }
+  return (
+    <Card>
+      <Row gap="md">
+        <DeviceIllustration type="phone" colour="blue" size={56} background="accentSubtle" />
+        <Column isFlexible>
+          <Text variant="headline">{t('home.emptyTitle')}</Text>
+          <Text variant="caption" color="textMuted">
+            {t('home.emptyMessage')}
+          </Text>
+        </Column>
+      </Row>
+      <Button
+        icon={PlusIcon}
+        label={t('devices.addFirst')}
+        onPress={() => router.navigate('/devices/identify')}
+      />
+    </Card>
+  );
+}

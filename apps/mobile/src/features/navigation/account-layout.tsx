@@ -1,0 +1,27 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useCredentials } from '../../state/app-stores';
+import { ConnectionProvider } from '../sync/connection-provider';
+import { StoreProvider } from '../sync/store-provider';
+import { useStackOptions } from './use-stack-options';
+
+export function AccountLayout(): ReactNode {
+  const credentials = useCredentials();
+  const stackOptions = useStackOptions();
+  if (!credentials) {
+    return null;
+  }
+  return (
+    <ConnectionProvider
+      key={credentials.token}
+      token={credentials.token}
+      userId={credentials.userId}
+    >
+      <StoreProvider>
+        <Stack screenOptions={stackOptions}>
+          <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+        </Stack>
+      </StoreProvider>
+    </ConnectionProvider>
+  );
+}

@@ -1,0 +1,88 @@
+import {
+  createLabelCode,
+  formatAmount,
+  isSellerRequired,
+  type DeviceRow,
+  type MutationInput,
+  type PaymentMethod,
+  type Purchase,
+} from '@phone-shop/domain';
+import { t } from 'i18next';
+import { string } from 'yup';
+import { noteFieldSchema, requiredMoneyFieldSchema, toKurus, toNullableText } from '../../forms';
+import { getLanguage } from '../../i18n';
+import type { Services } from '../../services';
+import {
+  deviceFormSchema,
+  toDeviceFields,
+  toDeviceFormValues,
+  type DeviceFormValues,
+} from '../devices/form/device-form-values';
+
+type PurchaseInput = MutationInput<'devices.purchase'>;
+
+/** What is known about a purchase before its form opens. */
+export type PurchaseDraft = Partial<Omit<PurchaseInput, 'device'>> & {
+  device: Partial<PurchaseInput['device']>;
+};
+
+export interface PurchaseFormValues extends DeviceFormValues {
+  price: string;
+  paymentMethod: PaymentMethod;
+  customerId: string | null;
+  note: string;
+}
+
+export const purchaseFormSchema = deviceFormSchema.shape({
+  price: requiredMoneyFieldSchema,
+  note: noteFieldSchema,
+  customerId: string()
+    .nullable()
+    .test(
+      'seller',
+      () => t('errors.SELLER_REQUIRED'),
+      (customerId, { parent }) =>
+        Boolean(customerId) || !isSellerRequired((parent as PurchaseFormValues).condition),
+    ),
+});
+
+/** A returning device keeps its specifications and label, but is used and no longer listed. */
+export function toRepurchaseDraft(device: DeviceRow): PurchaseDraft {
+  return {
+    deviceId: device.id,
+    labelCode: device.labelCode,
+    device: {
+      ...device,
+      condition: 'used',
+      listPriceKurus: null,
+      isPublic: false,
+      batteryHealthPercent: null,
+    },
+  };
+}
+
+export function toPurchaseFormValues(draft: PurchaseDraft): PurchaseFormValues {
+  return {
+    ...toDeviceFormValues(draft.device),
+    price: draft.priceKurus ? formatAmount(draft.priceKurus, getLanguage()) : '',
+    paymentMethod: draft.paymentMethod ?? 'cash',
+    customerId: draft.customerId ?? null,
+    note: draft.note ?? '',
+  };
+}
+
+/** Keeps the draft's ids, so that a printed label and attached files still refer to the purchase. */
+export function toPurchase(
+  values: PurchaseFormValues,
+  draft: PurchaseDraft,
+  random: Services['random'],
+): Purchase {
+  return {
+    purchaseId: draft.purchaseId ?? random.createId(),
+    deviceId: draft.deviceId ?? random.createId(),
+    labelCode: draft.labelCode ?? createLabelCode(random.getBytes),
+    device: toDeviceFields(values),
+    priceKurus: toKurus(values.price),
+    note: toNullableText(values.note),
+  };
+}

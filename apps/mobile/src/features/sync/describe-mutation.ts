@@ -1,0 +1,37 @@
+import { idSchema, nameSchema, noteSchema, priceSchema } from '@phone-shop/domain';
+import { t } from 'i18next';
+import { object, type InferType } from 'yup';
+
+const OPERATION_TITLE_KEYS = [
+  ['devices.purchase', 'purchase'],
+  ['devices.sell', 'sale'],
+  ['devices.return', 'return'],
+  ['devices.', 'device'],
+  ['transactions.', 'transaction'],
+  ['payments.', 'payment'],
+  ['cash.', 'cash'],
+  ['customers.', 'customer'],
+  ['documents.', 'document'],
+  ['accessor', 'accessory'],
+  ['counts.', 'count'],
+] as const;
+
+export function getOperationTitle(operationName: string): string {
+  const [, key] = OPERATION_TITLE_KEYS.find(([prefix]) => operationName.startsWith(prefix)) ?? [];
+  return t(`sync.operations.${key ?? 'other'}`);
+}
+
+const detailsSchema = object({
+  deviceId: idSchema,
+  customerId: idSchema.nullable(),
+  device: object({ modelText: nameSchema }).optional().default(undefined),
+  priceKurus: priceSchema,
+  amountKurus: priceSchema,
+  note: noteSchema.nullable(),
+});
+
+/** Reads the fields that several operations' inputs have in common. */
+export function parseMutationDetails(inputJson: string): InferType<typeof detailsSchema> {
+  const input: unknown = JSON.parse(inputJson);
+  return detailsSchema.isValidSync(input, { strict: true }) ? input : {};
+}

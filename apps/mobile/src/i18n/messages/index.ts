@@ -1,0 +1,17 @@
+export { audit } from './audit';
+export { auth } from './auth';
+export { cash } from './cash';
+export { catalog } from './catalog';
+export { common } from './common';
+export { customers } from './customers';
+export { devices } from './devices';
+export { errors } from './errors';
+export { home } from './home';
+export { identify } from './identify';
+export { purchases } from './purchases';
+export { sales } from './sales';
+export { scanner } from './scanner';
+export { stores } from './stores';
+export { sync } from './sync';
+export { transactions } from './transactions';
+export { validation } from './validation';

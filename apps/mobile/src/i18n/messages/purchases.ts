@@ -1,0 +1,20 @@
+import { defineMessages } from '../define-messages';
+
+export const purchases = defineMessages({
+  en: {
+    title: 'Purchase',
+    price: 'Purchase price',
+    save: 'Save purchase',
+    buyFor: 'Buy for {{amount}}',
+    saved: 'Purchase saved',
+    sellerRequired: 'Required unless the device is new',
+  },
+  tr: {
+    title: 'Alış',
+    price: 'Alış fiyatı',
+    save: 'Alışı kaydet',
+    buyFor: '{{amount}} ile al',
+    saved: 'Alış kaydedildi',
+    sellerRequired: 'Sıfır olmayan cihazlarda zorunlu',
+  },
+});

@@ -1,0 +1,36 @@
+import { defineMessages } from '../define-messages';
+
+export const scanner = defineMessages({
+  en: {
+    scanBarcode: 'Scan barcode',
+    deviceHint: 'Point at the IMEI barcode or the label, from about 20 cm.',
+    notDeviceCode: "That code doesn't identify a device. Cover it and scan the IMEI barcode.",
+    torchOn: 'Turn torch on',
+    torchOff: 'Turn torch off',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    allowCamera: 'Allow camera',
+    requestTitle: 'Scan with the camera',
+    requestMessage: 'The camera reads labels and IMEI barcodes. Nothing is recorded.',
+    deniedTitle: 'Camera access is off',
+    deniedMessage: 'To scan labels and barcodes, allow the camera for this app in Settings.',
+    failedTitle: "The camera didn't start",
+    failedMessage: 'Close any other app that is using it, and try again.',
+  },
+  tr: {
+    scanBarcode: 'Barkod okut',
+    deviceHint: 'IMEI barkodunu veya etiketi yaklaşık 20 cm uzaktan okutun.',
+    notDeviceCode: 'Bu kod bir cihaza ait değil. Üzerini kapatıp IMEI barkodunu okutun.',
+    torchOn: 'Feneri aç',
+    torchOff: 'Feneri kapat',
+    zoomIn: 'Yakınlaştır',
+    zoomOut: 'Uzaklaştır',
+    allowCamera: 'Kameraya izin ver',
+    requestTitle: 'Kamerayla okutun',
+    requestMessage: 'Kamera, etiketleri ve IMEI barkodlarını okur. Görüntü kaydedilmez.',
+    deniedTitle: 'Kamera izni kapalı',
+    deniedMessage: "Etiket ve barkod okutmak için Ayarlar'dan bu uygulamaya kamera izni verin.",
+    failedTitle: 'Kamera açılamadı',
+    failedMessage: 'Kamerayı kullanan başka bir uygulama varsa kapatıp tekrar deneyin.',
+  },
+});

@@ -1,0 +1,57 @@
+import { defineMessages } from '../define-messages';
+
+export const transactions = defineMessages({
+  en: {
+    kinds: {
+      purchase: 'Purchase',
+      opening_stock: 'Opening stock',
+      transfer_in: 'Transferred in',
+      sale: 'Sale',
+      return: 'Return',
+      transfer_out: 'Transferred out',
+      write_off: 'Write-off',
+    },
+    withCustomer: {
+      purchase: 'Bought from {{name}}',
+      sale: 'Sold to {{name}}',
+    },
+    marginAmount: 'Margin {{amount}}',
+    correct: 'Correct record',
+    correctionNotice: 'Cash is corrected on the original date. The owner can see this change.',
+    deleteTitle: 'Delete this record?',
+    deleteMessages: {
+      purchase: 'The device leaves your stock, and its payment is reversed in Cash.',
+      sale: 'The device returns to stock, and its payments are reversed in Cash.',
+    },
+    rejectedTitle: "This wasn't saved",
+    rejectedMessage: 'It conflicts with a change made on another phone. What you entered is kept.',
+    seeReason: 'See why',
+  },
+  tr: {
+    kinds: {
+      purchase: 'Alış',
+      opening_stock: 'Açılış stoğu',
+      transfer_in: 'Sevkle geldi',
+      sale: 'Satış',
+      return: 'İade',
+      transfer_out: 'Sevk edildi',
+      write_off: 'Stoktan düşme',
+    },
+    withCustomer: {
+      purchase: 'Alış · {{name}}',
+      sale: 'Satış · {{name}}',
+    },
+    marginAmount: 'Kâr {{amount}}',
+    correct: 'Kaydı düzelt',
+    correctionNotice:
+      'Kasa, işlemin yapıldığı günde düzeltilir. Mağaza sahibi bu değişikliği görür.',
+    deleteTitle: 'Kayıt silinsin mi?',
+    deleteMessages: {
+      purchase: 'Cihaz stoktan kalkar, ödemesi kasada iptal edilir.',
+      sale: 'Cihaz stoğa döner, ödemeleri kasada iptal edilir.',
+    },
+    rejectedTitle: 'İşlem kaydedilemedi',
+    rejectedMessage: 'Başka bir telefonda yapılan işlemle çakışıyor. Girdiğiniz bilgiler saklandı.',
+    seeReason: 'Nedenini gör',
+  },
+});

@@ -1,0 +1,36 @@
+import { defineMessages } from '../define-messages';
+
+export const validation = defineMessages({
+  en: {
+    required: 'Fill in this field.',
+    tooLong: 'Use at most {{maxLength}} characters.',
+    email: 'Enter an e-mail address, such as name@example.com.',
+    code: 'Enter the 6-digit code.',
+    moneyRequired: 'Enter the amount.',
+    moneyFormat: 'Enter an amount such as 12,500 or 12,500.50.',
+    moneyRange: 'The amount must be above zero and at most {{maximum}}.',
+    imei: "This IMEI isn't valid. Check the digits, or dial *#06# on the device and scan the barcode.",
+    sameImei: 'The second IMEI must differ from the first.',
+    serial: 'A serial number has 4 to 30 letters and digits. Enter an IMEI in the IMEI field.',
+    model: 'Choose the model.',
+    batteryHealth: 'Enter a percentage from 1 to 100.',
+    nationalIdChecksum: 'This ID number looks mistyped. You can still save it.',
+    taxNumberChecksum: 'This tax number looks mistyped. You can still save it.',
+  },
+  tr: {
+    required: 'Bu alanı doldurun.',
+    tooLong: 'En fazla {{maxLength}} karakter yazın.',
+    email: 'Geçerli bir e-posta adresi girin, örneğin ad@ornek.com.',
+    code: '6 haneli kodu girin.',
+    moneyRequired: 'Tutarı girin.',
+    moneyFormat: 'Tutarı 12.500 veya 12.500,50 biçiminde girin.',
+    moneyRange: 'Tutar sıfırdan büyük ve en fazla {{maximum}} olmalı.',
+    imei: 'Bu IMEI geçersiz. Rakamları kontrol edin ya da cihazda *#06# tuşlayıp barkodu okutun.',
+    sameImei: 'İkinci IMEI birinciden farklı olmalı.',
+    serial: 'Seri numarası 4–30 harf ve rakamdan oluşur. IMEI numarasını IMEI alanına girin.',
+    model: 'Modeli seçin.',
+    batteryHealth: '1 ile 100 arasında bir yüzde girin.',
+    nationalIdChecksum: 'Bu kimlik numarası hatalı görünüyor. Yine de kaydedebilirsiniz.',
+    taxNumberChecksum: 'Bu vergi numarası hatalı görünüyor. Yine de kaydedebilirsiniz.',
+  },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode, Ref } from 'react';
+import {
+  TextInput as NativeTextInput,
+  StyleSheet,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
+import { useTheme } from './theme';
+import { typography, type TextVariant } from './tokens';
+
+export interface TextInputProps extends NativeTextInputProps {
+  variant?: TextVariant;
+  ref?: Ref<NativeTextInput | null>;
+}
+
+/** A themed input without a frame. It sets no line height, which misaligns text on iOS. */
+export function TextInput({ variant = 'bodyMedium', style, ...props }: TextInputProps): ReactNode {
+  const { colors, scheme } = useTheme();
+  const { fontFamily, fontSize } = typography[variant];
+  return (
+    <NativeTextInput
+      autoComplete="off"
+      autoCorrect={false}
+      returnKeyType="done"
+      submitBehavior="blurAndSubmit"
+      keyboardAppearance={scheme}
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.textMuted}
+      cursorColor={colors.accent}
+      style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The enclosing field shows the focus, so the input draws no outline of its own.
+  input: { flex: 1, minWidth: 0, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
+});

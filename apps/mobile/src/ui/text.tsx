@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useTheme } from './theme';
+import { typography, type ColorName, type TextVariant } from './tokens';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Gives every digit the same width, for lists and counters. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  isTabular,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { createApiClient } from '@phone-shop/mobile/api';
+import { createSession } from '@phone-shop/server';
+import { writeMemberProfile } from '../../apps/server/src/memberships/membership-records';
+import { lockStore } from '../../apps/server/src/sync/store-lock';
+import type { DevServer } from '../server/create-dev-server';
+import { createApiMember, type ApiMember, type ApiUser } from './store-client';
+
+export const DEMO_OWNER = { email: 'owner@example.com', name: 'Kemal Aydın' };
+export const DEMO_STAFF = { email: 'staff@example.com', name: 'Zeynep Kaya' };
+
+/** Calls the API in process, because the demo is seeded before the server listens. */
+async function injectRequest(
+  { app }: DevServer,
+  url: string,
+  init?: RequestInit,
+): Promise<Response> {
+  const response = await app.inject({
+    method: 'POST',
+    url,
+    headers: init?.headers as Record<string, string>,
+    body: init?.body as string,
+  });
+  return new Response(response.body, { status: response.statusCode });
+}
+
+export async function createDemoUser(
+  server: DevServer,
+  { email, name }: typeof DEMO_OWNER,
+): Promise<ApiUser> {
+  const credentials = await createSession(server.context, email, 'tr');
+  const api = createApiClient(
+    { apiUrl: '', fetch: (url, init) => injectRequest(server, url, init) },
+    credentials.token,
+  );
+  await server.context.database
+    .updateTable('user')
+    .set({ name })
+    .where('email', '=', email)
+    .execute();
+  return { ...credentials, email, api };
+}
+
+export async function addDemoStaff(server: DevServer, { storeId }: ApiMember): Promise<ApiMember> {
+  const user = await createDemoUser(server, DEMO_STAFF);
+  const { database } = server.context;
+  await database
+    .insertInto('membership')
+    .values({
+      storeId,
+      userId: user.userId,
+      inviteEmail: user.email,
+      role: 'staff',
+      permissions: ['manageCounts'],
+      status: 'active',
+      createdAt: new Date().toISOString(),
+    })
+    .execute();
+  await writeMemberProfile(await lockStore(database, storeId), user.userId);
+  return createApiMember(user, storeId);
+}

@@ -1,0 +1,46 @@
+import cors from '@fastify/cors';
+import {
+  createLogger,
+  createServer,
+  readServerConfig,
+  systemClock,
+  type Server,
+  type ServerServices,
+} from '@phone-shop/server';
+import { createDatabaseIfAbsent } from './database';
+import { createFakeMailer } from './fake-mailer';
+import { registerInbox, type Inbox } from './inbox';
+
+const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+
+export interface DevServer extends Server {
+  inbox: Inbox;
+}
+
+/** Creates the real server with fake senders, the dev inbox and CORS for the browser preview. */
+export async function createDevServer(
+  environment: Record<string, string | undefined>,
+  serviceOverrides: Partial<ServerServices> = {},
+): Promise<DevServer> {
+  const config = readServerConfig({
+    APP_SECRET: 'development-secret-never-for-production',
+    ...environment,
+  });
+  await createDatabaseIfAbsent(config.databaseUrl);
+
+  const inbox: Inbox = [];
+  const logger = createLogger(environment.LOG_LEVEL ?? 'info');
+  const server = await createServer(config, {
+    clock: systemClock,
+    logger,
+    mailer: createFakeMailer(inbox, logger),
+    ...serviceOverrides,
+  });
+  await server.app.register(cors, {
+    origin: LOOPBACK_ORIGIN_PATTERN,
+    methods: ['GET', 'POST', 'PUT'],
+    maxAge: 600,
+  });
+  registerInbox(server.app, inbox);
+  return { ...server, inbox };
+}

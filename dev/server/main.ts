@@ -1,0 +1,33 @@
+import { networkInterfaces } from 'node:os';
+import { runProcess } from '@phone-shop/server';
+import { DEMO_OWNER, DEMO_STAFF } from '../demo/members';
+import { seedDemoData } from '../demo/seed-demo-data';
+import { createDevServer } from './create-dev-server';
+import { getDatabaseUrl } from './database';
+
+function getLocalNetworkAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  return (
+    addresses.find((address) => address?.family === 'IPv4' && !address.internal)?.address ??
+    'localhost'
+  );
+}
+
+await runProcess(async () => {
+  const port = process.env.PORT ?? '3000';
+  const server = await createDevServer({
+    HOST: '0.0.0.0',
+    PUBLIC_URL: `http://${getLocalNetworkAddress()}:${port}`,
+    ...process.env,
+    DATABASE_URL: getDatabaseUrl(),
+  });
+  await seedDemoData(server);
+  await server.app.listen({ host: server.context.config.host, port: server.context.config.port });
+
+  console.log(`
+  API        http://localhost:${port}
+  Dev inbox  http://localhost:${port}/dev/inbox
+  Sign in as ${DEMO_OWNER.email} or ${DEMO_STAFF.email}. The code appears here and in the inbox.
+`);
+  return server.app;
+});

@@ -1,0 +1,27 @@
+import { createOwner } from '../../support/api-users';
+import type { SceneContext } from '../scene';
+
+export async function captureHome({ owner, openPhone }: SceneContext) {
+  const { t, captureScreen, pressControl, pressRow } = await openPhone(owner);
+  await captureScreen('home-month', t('home.recentCash'));
+  await pressControl(t('common.periods.week'), 'radio');
+  await captureScreen('home-week', t('home.netCash'));
+  await pressControl(t('common.periods.day'), 'radio');
+  await captureScreen('home-today', t('home.netCash'));
+  await pressControl(t('common.periods.custom'), 'radio');
+  await captureScreen('home-custom', t('common.firstDay'));
+  await pressRow(t('common.firstDay'));
+  await captureScreen('home-date-picker', t('common.firstDay'));
+}
+
+export async function captureEmptyHome({ server, openPhone }: SceneContext) {
+  const { t, page, captureScreen } = await openPhone(await createOwner(server));
+  await captureScreen('home-empty', t('devices.addFirst'));
+  await page.goto('/unknown');
+  await captureScreen('home-unknown-link', t('common.notFoundTitle'));
+}
+
+export async function captureStaffHome({ staff, openPhone }: SceneContext) {
+  const { t, captureScreen } = await openPhone(staff);
+  await captureScreen('home-staff', t('home.recentStock'));
+}

@@ -1,0 +1,31 @@
+import { execFile } from 'node:child_process';
+import { resolve } from 'node:path';
+import { promisify } from 'node:util';
+import fastifyStatic from '@fastify/static';
+import Fastify from 'fastify';
+import { chromium } from 'playwright-core';
+import which from 'which';
+
+const OUTPUT_DIRECTORY = resolve('dev/preview/dist');
+
+export async function buildPreview() {
+  await promisify(execFile)('npm', ['run', 'build:preview']);
+}
+
+export async function launchBrowser() {
+  return chromium.launch({
+    executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')),
+  });
+}
+
+/** Serves the built preview on loopback and launches Chromium. */
+export async function startPreview() {
+  const app = Fastify({ forceCloseConnections: true });
+  await app.register(fastifyStatic, { root: OUTPUT_DIRECTORY });
+  app.setNotFoundHandler((_request, reply) => reply.code(200).sendFile('index.html'));
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  const browser = await launchBrowser();
+  return { url, browser, close: () => browser.close().then(() => app.close()) };
+}
+
+export type Preview = Awaited<ReturnType<typeof startPreview>>;
