@@ -29,7 +29,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = themes[themePreference === 'system' ? systemScheme : themePreference];
   useEffect(
-    () => services.applySystemTheme(themePreference, theme.colors.background),
+    () => { services.applySystemTheme(themePreference, theme.colors.background); },
     [services, themePreference, theme],
   );
 

@@ -85,9 +85,8 @@ export class SyncLoop {
     try {
       while (this.isAccountStale || this.staleStoreIds.size > 0) {
         await this.runNextStep();
-        state.setState({ connectionStatus: 'online' });
       }
-      state.setState({ lastSyncedAt: this.context.getNow().toISOString() });
+      state.setState({ connectionStatus: 'online', lastSyncedAt: this.context.getNow().toISOString() });
     } catch (error) {
       this.markAllStale();
       state.setState({ connectionStatus: getFailureStatus(error) });
@@ -108,6 +107,7 @@ export class SyncLoop {
     }
     this.staleStoreIds.delete(storeId);
     const isCurrent = await runSyncRound(this.context, storeId);
+    this.context.state.setState({ connectionStatus: 'online' });
     if (!isCurrent) {
       this.staleStoreIds.add(storeId);
     }

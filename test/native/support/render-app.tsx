@@ -1,5 +1,7 @@
 import { createFakeServices, type FakeServices } from '@phone-shop/fakes';
-import { renderRouter } from 'expo-router/testing-library';
+import { render } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 import { AppProviders } from '../../../apps/mobile/src/app-providers';
 import { createAppStores } from '../../../apps/mobile/src/state/app-stores';
 import type { ApiUser } from '../../../dev/demo/store-client';
@@ -35,19 +37,15 @@ export function createPhone(user?: ApiUser, languageCode = 'en') {
   return services;
 }
 
-/** Renders the real routes. Unmounting and rendering with the same services restarts the app. */
+/**
+ * Renders the real routes. Unmounting and rendering with the same services restarts the app.
+ * `renderRouter` is not used because its fake timers would expire the timeouts of real requests.
+ */
 export function renderApp(services: FakeServices, initialUrl = '/') {
-  const result = renderRouter('apps/mobile/src/app', {
-    initialUrl,
-    wrapper: ({ children }) => (
-      <AppProviders services={services}>
-        {children}
-        <services.FakeAlertHost />
-      </AppProviders>
-    ),
-  });
-  // renderRouter enables fake timers, which would expire the timeouts of real requests.
-  jest.runOnlyPendingTimers();
-  jest.useRealTimers();
-  return result;
+  return render(
+    <AppProviders services={services}>
+      <ExpoRoot context={getMockContext('apps/mobile/src/app')} location={initialUrl} />
+      <services.FakeAlertHost />
+    </AppProviders>,
+  );
 }

@@ -15,7 +15,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
 
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
+require('expo-router/testing-library').configure({ asyncUtilTimeout: 20_000 });
 
 // The sync loop updates React from real network responses, which no act() scope can enclose.
 beforeEach(() => {

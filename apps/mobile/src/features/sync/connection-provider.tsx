@@ -35,6 +35,7 @@ function OpenConnection({
   children: ReactNode;
 }): ReactNode {
   const [queryClient] = useState(() => createQueryClient(connection.syncClient));
+  useEffect(() => () => queryClient.clear(), [queryClient]);
   useSyncLifecycle(connection.syncClient);
   useSessionExpiry(connection.syncClient);
   return (

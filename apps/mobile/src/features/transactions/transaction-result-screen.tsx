@@ -27,7 +27,7 @@ function ResultHeader({ transaction }: { transaction: Transaction }): ReactNode 
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { playHaptic } = useServices();
-  useEffect(() => playHaptic('success'), [playHaptic]);
+  useEffect(() => { playHaptic('success'); }, [playHaptic]);
   return (
     <Column align="center" gap="md" style={{ paddingBottom: spacing.md }}>
       <Animated.View entering={ZoomIn.duration(ANIMATION_DURATION_MS)}>
