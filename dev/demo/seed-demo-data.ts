@@ -1,9 +1,13 @@
 import type { StoreFields } from '@phone-shop/domain';
 import type { DevServer } from '../server/create-dev-server';
+import { seedAccessories } from './accessories';
 import { seedCashEntries } from './cash';
+import { seedCounts } from './counts';
 import type { DemoStore } from './demo-store';
+import { seedDocuments } from './documents';
 import { addDemoStaff, createDemoUser, DEMO_OWNER } from './members';
 import { createRandom } from './random';
+import { seedSmsConfirmations } from './sms-confirmations';
 import { createApiMember, type ApiMember, type ApiUser } from './store-client';
 import { seedTrading } from './trading';
 
@@ -51,4 +55,8 @@ export async function seedDemoData(server: DevServer): Promise<void> {
   await seedTrading(branchStore, { dayCount: 45, stockSize: 15 });
   await seedCashEntries(mainStore, 120);
   await seedCashEntries(branchStore, 45);
+  await seedSmsConfirmations(mainStore);
+  await seedDocuments(mainStore);
+  await seedAccessories(mainStore);
+  await seedCounts(mainStore);
 }

@@ -4,6 +4,7 @@ import { expoSqliteDriver } from '@phone-shop/mobile/sqlite';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { addDownloads } from './browser-sharing';
+import { createBrowserWebViewServices } from './browser-web-view';
 
 const defaultApiUrl = `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? '3000'}`;
 
@@ -15,7 +16,11 @@ const fakeServices = createFakeServices(
     languageCode: navigator.language.slice(0, 2),
   },
 );
-const services = { ...fakeServices, ...addDownloads(fakeServices) };
+const services = {
+  ...fakeServices,
+  ...createBrowserWebViewServices(fakeServices),
+  ...addDownloads(fakeServices),
+};
 
 // The browser console and the browser tests control the fakes through this global.
 Object.assign(globalThis, { fakeServices: services });

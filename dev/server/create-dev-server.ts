@@ -1,5 +1,6 @@
 import cors from '@fastify/cors';
 import {
+  createDiskStorage,
   createLogger,
   createServer,
   readServerConfig,
@@ -9,6 +10,8 @@ import {
 } from '@phone-shop/server';
 import { createDatabaseIfAbsent } from './database';
 import { createFakeMailer } from './fake-mailer';
+import { createFakePushSender } from './fake-push-sender';
+import { createFakeSmsSender } from './fake-sms-sender';
 import { registerInbox, type Inbox } from './inbox';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -34,6 +37,9 @@ export async function createDevServer(
     clock: systemClock,
     logger,
     mailer: createFakeMailer(inbox, logger),
+    smsSender: createFakeSmsSender(inbox, logger),
+    pushSender: createFakePushSender(inbox, logger),
+    fileStorage: createDiskStorage({ DOCUMENT_DIRECTORY: '.data/documents', ...environment }),
     ...serviceOverrides,
   });
   await server.app.register(cors, {

@@ -1,5 +1,5 @@
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { html } from '@phone-shop/domain';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 export interface InboxMessage {
   channel: 'mail' | 'sms' | 'push';

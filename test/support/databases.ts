@@ -1,4 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import {
   getDatabaseUrl,
   replaceDatabaseName,
@@ -14,6 +17,11 @@ export function getTestDatabaseUrl(databaseName: string) {
   return replaceDatabaseName(getDatabaseUrl(), databaseName);
 }
 
+export function getDocumentDirectory(databaseName: string) {
+  return join(tmpdir(), databaseName);
+}
+
+/** Also deletes the documents of each database. */
 export async function dropDatabases(prefix: string) {
   const databases = await runMaintenanceQuery<{ datname: string }>(
     getDatabaseUrl(),
@@ -23,6 +31,11 @@ export async function dropDatabases(prefix: string) {
   await Promise.all(
     databases.map(({ datname }) =>
       runMaintenanceQuery(getDatabaseUrl(), `drop database ${datname} with (force)`),
+    ),
+  );
+  await Promise.all(
+    databases.map(({ datname }) =>
+      rm(getDocumentDirectory(datname), { recursive: true, force: true }),
     ),
   );
 }

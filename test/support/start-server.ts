@@ -1,5 +1,6 @@
 import type { ServerServices } from '@phone-shop/server';
 import { createDevServer } from '../../dev/server/create-dev-server';
+import { getDocumentDirectory } from './databases';
 
 export interface ServerOptions {
   environment?: Record<string, string>;
@@ -16,6 +17,7 @@ export async function startServer(
       DATABASE_URL: databaseUrl,
       PUBLIC_URL: 'https://shop.example.com',
       LOG_LEVEL: 'silent',
+      DOCUMENT_DIRECTORY: getDocumentDirectory(new URL(databaseUrl).pathname),
       MAX_REQUESTS_PER_MINUTE: '10000000',
       ...environment,
     },

@@ -28,10 +28,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
   const themePreference = useStore(stores.preferences, (state) => state.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = themes[themePreference === 'system' ? systemScheme : themePreference];
-  useEffect(
-    () => { services.applySystemTheme(themePreference, theme.colors.background); },
-    [services, themePreference, theme],
-  );
+  useEffect(() => {
+    services.applySystemTheme(themePreference, theme.colors.background);
+  }, [services, themePreference, theme]);
 
   const languagePreference = useStore(stores.preferences, (state) => state.language);
   const language =

@@ -9,6 +9,10 @@ import { registerApi } from './api/register-api';
 import type { ServerConfig } from './config';
 import { connectDatabase } from './database/connect-database';
 import { migrateDatabase } from './database/migrate-database';
+import { registerDocumentRoutes } from './documents/routes';
+import { registerGracefulShutdown } from './graceful-shutdown';
+import { startJobRunner } from './jobs/start-job-runner';
+import { registerPublicPageRoutes } from './public-page/routes';
 import type { ServerContext } from './server-context';
 import type { ServerServices } from './services';
 import { ChangeListener } from './sync/change-listener';
@@ -31,6 +35,7 @@ export async function createServer(
   const changeListener = new ChangeListener(config.databaseUrl, services.logger);
   await changeListener.connect();
   const context: ServerContext = { ...services, config, database, changeListener };
+  const jobRunner = await startJobRunner(context);
 
   const loggerInstance: FastifyBaseLogger = services.logger;
   const app = Fastify({
@@ -40,8 +45,13 @@ export async function createServer(
     bodyLimit: MAX_REQUEST_BODY_BYTES,
     trustProxy: (_address, hopIndex) => hopIndex < config.trustedProxyCount,
   });
+  registerGracefulShutdown(app);
   app.addHook('preClose', () => changeListener.close());
-  app.addHook('onClose', () => database.destroy());
+  app.addHook('onClose', async () => {
+    await jobRunner.stop();
+    await services.pushSender?.close();
+    await database.destroy();
+  });
 
   await app.register(helmet);
   await app.register(rateLimit, { max: config.maxRequestsPerMinute, timeWindow: '1 minute' });
@@ -57,5 +67,7 @@ export async function createServer(
     return { status: 'ok' };
   });
   registerApi(app, context);
+  registerDocumentRoutes(app, context);
+  registerPublicPageRoutes(app, context);
   return { app, context };
 }

@@ -8,3 +8,7 @@ export { createUnreachableDatabaseError } from './database/connect-database';
 export { runProcess } from './run-process';
 export type { ServerContext } from './server-context';
 export type * from './services';
+export type * from './sms-confirmations/sms-sender';
+export type * from './notifications/push-sender';
+export type * from './documents/file-storage';
+export { createDiskStorage } from './adapters/disk-storage';

@@ -1,4 +1,7 @@
+import { createDiskStorage } from './adapters/disk-storage';
 import { createLogger } from './adapters/logger';
+import { createPushSender } from './adapters/push/create-push-sender';
+import { createSmsSender } from './adapters/sms/create-sms-sender';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './adapters/system-clock';
 import { readServerConfig } from './config';
@@ -11,6 +14,9 @@ await runProcess(async () => {
     clock: systemClock,
     logger: createLogger(process.env.LOG_LEVEL ?? 'info'),
     mailer: createSmtpMailer(process.env),
+    fileStorage: createDiskStorage(process.env),
+    pushSender: createPushSender(process.env),
+    smsSender: createSmsSender(process.env),
   });
   await app.listen({ host: config.host, port: config.port });
   return app;

@@ -1,4 +1,7 @@
 import type { Logger } from 'pino';
+import type { FileStorage } from './documents/file-storage';
+import type { PushSender } from './notifications/push-sender';
+import type { SmsSender } from './sms-confirmations/sms-sender';
 
 export interface Mail {
   recipient: string;
@@ -19,4 +22,9 @@ export interface ServerServices {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  fileStorage: FileStorage;
+  /** Null if it is not configured. */
+  pushSender: PushSender | null;
+  /** Null if it is not configured. */
+  smsSender: SmsSender | null;
 }

@@ -4,6 +4,7 @@ import type {
   PermissionKind,
   PermissionStatus,
   PlatformServices,
+  StorageServices,
 } from '@phone-shop/mobile/services';
 
 export interface FakePlatformOptions extends Pick<Network, 'apiUrl' | 'fetch'> {
@@ -75,3 +76,6 @@ export function createFakePlatformServices({
     applySystemTheme: () => undefined,
   };
 }
+
+/** What a fake may build on: the storage that survives a restart, and the fake network. */
+export type FakeDependencies = StorageServices & FakePlatformServices;

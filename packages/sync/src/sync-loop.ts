@@ -86,7 +86,10 @@ export class SyncLoop {
       while (this.isAccountStale || this.staleStoreIds.size > 0) {
         await this.runNextStep();
       }
-      state.setState({ connectionStatus: 'online', lastSyncedAt: this.context.getNow().toISOString() });
+      state.setState({
+        connectionStatus: 'online',
+        lastSyncedAt: this.context.getNow().toISOString(),
+      });
     } catch (error) {
       this.markAllStale();
       state.setState({ connectionStatus: getFailureStatus(error) });

@@ -1,9 +1,9 @@
 import {
   createTextSchema,
   emailSchema,
-  normalizeEmail,
   formatMoney,
   MAX_PRICE_KURUS,
+  normalizeEmail,
   parseImei,
   parseMoney,
   parseSerial,

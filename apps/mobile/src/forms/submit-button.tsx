@@ -1,6 +1,6 @@
+import { priceSchema } from '@phone-shop/domain';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch, type FieldPathByValue, type FieldValues } from 'react-hook-form';
-import { priceSchema } from '@phone-shop/domain';
 import { useFormat } from '../i18n';
 import { Button, FieldMessage, type ButtonProps } from '../ui';
 import { toKurus } from './field-schemas';

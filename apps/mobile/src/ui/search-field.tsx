@@ -1,8 +1,8 @@
+import { MAX_NAME_LENGTH } from '@phone-shop/domain';
 import SearchIcon from 'lucide-react-native/icons/search';
 import XIcon from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_NAME_LENGTH } from '@phone-shop/domain';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Row } from './layout';

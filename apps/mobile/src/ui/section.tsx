@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { sizes, spacing } from './tokens';
+import { sizes } from './tokens';
 import { Touchable } from './touchable';
 
 interface SectionHeaderProps {

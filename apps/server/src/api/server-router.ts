@@ -1,5 +1,9 @@
 import { accountRouter } from '../accounts/router';
 import { authRouter } from '../auth/router';
+import { catalogRouter } from '../catalog/router';
+import { membershipRouter } from '../memberships/router';
+import { notificationRouter } from '../notifications/router';
+import { smsConfirmationRouter } from '../sms-confirmations/router';
 import { storeRouter } from '../stores/router';
 import { syncRouter } from '../sync/router';
 import { createRouter } from './trpc';
@@ -8,6 +12,10 @@ import { createRouter } from './trpc';
 export const serverRouter = createRouter({
   account: accountRouter,
   auth: authRouter,
+  catalog: catalogRouter,
+  memberships: membershipRouter,
+  notifications: notificationRouter,
+  smsConfirmations: smsConfirmationRouter,
   stores: storeRouter,
   sync: syncRouter,
 });

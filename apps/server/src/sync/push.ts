@@ -12,6 +12,7 @@ import {
 import { sql } from 'kysely';
 import type { Session } from '../auth/sessions';
 import { getMembershipOrThrow } from '../memberships/membership-records';
+import { writeNotifications } from '../notifications/write-notifications';
 import type { ServerContext } from '../server-context';
 import { loadOutcomes, saveOutcomes } from './mutation-outcomes';
 import { createMutationContext, type ServerMutationContext } from './run-store-mutation';
@@ -95,6 +96,7 @@ export function pushMutations(
         status === 'active'
           ? await applyInSavepoint(context, mutation)
           : await rejectMutation(context, mutation, 'MEMBERSHIP_REMOVED');
+      await writeNotifications(server, context);
       outcomes.set(mutation.id, outcome);
       newOutcomes.push(outcome);
     }

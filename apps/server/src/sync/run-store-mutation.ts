@@ -9,6 +9,7 @@ import {
   type SyncedTableName,
 } from '@phone-shop/domain';
 import { getActiveMembershipOrThrow } from '../memberships/membership-records';
+import { writeNotifications } from '../notifications/write-notifications';
 import type { ServerContext } from '../server-context';
 import { lockStore, type StoreLock } from './store-lock';
 
@@ -59,6 +60,8 @@ export function runStoreMutation<Result>(
     assertPermission(membership, permission);
 
     const context = createMutationContext(server, lock, membership, mutation);
-    return applyMutation(context);
+    const result = await applyMutation(context);
+    await writeNotifications(server, context);
+    return result;
   });
 }

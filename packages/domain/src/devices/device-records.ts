@@ -1,12 +1,12 @@
+import type { SelectQueryBuilder } from 'kysely';
 import { resolveAlias } from '../aliases/aliases';
 import { DomainError } from '../errors';
 import type { QueryContext } from '../operations/context';
 import { requireRow } from '../operations/rows';
+import type { StoreTables } from '../tables';
 import { parseDeviceCode } from '../values/device-code';
 import { listIdentifiers, type DeviceIdentifiers } from './device-text';
 import type { DeviceRow } from './tables';
-import type { SelectQueryBuilder } from 'kysely';
-import type { StoreTables } from '../tables';
 
 type DeviceQuery = SelectQueryBuilder<StoreTables, 'device', DeviceRow>;
 

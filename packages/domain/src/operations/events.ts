@@ -10,4 +10,8 @@ export type DomainEvent =
       recordName: string;
       auditEntryId: string;
     }
-  | { type: 'mutation_rejected'; mutationId: string; operationName: string };
+  | { type: 'mutation_rejected'; mutationId: string; operationName: string }
+  | { type: 'count_finished'; countId: string; countedCount: number; notCountedCount: number }
+  | { type: 'sms_failed'; deviceId: string; deviceName: string }
+  | { type: 'invitation_sent'; membershipId: string; inviteEmail: string }
+  | { type: 'invitation_accepted'; membershipId: string };

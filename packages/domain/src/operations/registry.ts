@@ -1,12 +1,23 @@
+import { accessoryMutations, accessoryQueries } from '../accessories/operations';
 import { auditQueries } from '../audit/operations';
 import { cashMutations, cashQueries } from '../cash/operations';
+import { countMutations, countQueries } from '../counts/operations';
 import { customerMutations, customerQueries } from '../customers/operations';
 import { dashboardQueries } from '../dashboard/operations';
 import { deviceMutations, deviceQueries } from '../devices/operations';
+import { documentMutations, documentQueries } from '../documents/operations';
+import { registryCheckMutations } from '../registry-checks/operations';
 import { rejectionMutations, rejectionQueries } from '../rejected-mutations/operations';
+import { smsConfirmationMutations, smsConfirmationQueries } from '../sms-confirmations/operations';
+import { suggestionQueries } from '../suggestions/operations';
 import { transactionMutations, transactionQueries } from '../transactions/operations';
 
 export const queries = {
+  ...suggestionQueries,
+  ...accessoryQueries,
+  ...countQueries,
+  ...documentQueries,
+  ...smsConfirmationQueries,
   ...auditQueries,
   ...cashQueries,
   ...customerQueries,
@@ -17,6 +28,11 @@ export const queries = {
 };
 
 export const mutations = {
+  ...registryCheckMutations,
+  ...accessoryMutations,
+  ...countMutations,
+  ...documentMutations,
+  ...smsConfirmationMutations,
   ...cashMutations,
   ...customerMutations,
   ...deviceMutations,

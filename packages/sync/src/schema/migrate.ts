@@ -1,9 +1,22 @@
 import type { SqliteConnection } from '../sqlite/connection';
+import { accessorySchemaSql } from './accessories';
+import { countSchemaSql } from './counts';
+import { documentSchemaSql } from './documents';
 import { localSchemaSql } from './local';
+import { smsConfirmationSchemaSql } from './sms-confirmations';
 import { tradingSchemaSql } from './trading';
 
 /** `PRAGMA user_version` holds the number of applied migrations. Released ones never change. */
-const MIGRATIONS = [[localSchemaSql, tradingSchemaSql].join('')];
+const MIGRATIONS = [
+  [
+    localSchemaSql,
+    tradingSchemaSql,
+    smsConfirmationSchemaSql,
+    documentSchemaSql,
+    countSchemaSql,
+    accessorySchemaSql,
+  ].join(''),
+];
 
 export async function migrateReplica(sqlite: SqliteConnection): Promise<void> {
   const [row] = await sqlite.executeStatement('pragma user_version', []);

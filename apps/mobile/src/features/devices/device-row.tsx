@@ -1,5 +1,4 @@
-import type { DeviceRow as Device, PlainDate } from '@phone-shop/domain';
-import { getDeviceName } from '@phone-shop/domain';
+import { getDeviceName, type DeviceRow as Device, type PlainDate } from '@phone-shop/domain';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -7,6 +7,7 @@ import { useHasPermission, useLocalQuery, useRunMutation } from '../../data';
 import { QueryBoundary } from '../../feedback';
 import { getChangedFields, SubmitButton, useAppForm, useDiscardGuard } from '../../forms';
 import { Screen, ScrollBody, useShowToast } from '../../ui';
+import { useOfferReprint } from '../labels/use-offer-reprint';
 import {
   DetailFields,
   DeviceModelField,
@@ -19,6 +20,7 @@ function EditDeviceForm({ device }: { device: DeviceRow }): ReactNode {
   const { t } = useTranslation();
   const runMutation = useRunMutation();
   const showToast = useShowToast();
+  const offerReprint = useOfferReprint();
   const canEditPrices = useHasPermission('editPrices');
   const [initialValues] = useState(() => toDeviceFormValues(device));
   const form = useAppForm({
@@ -32,6 +34,9 @@ function EditDeviceForm({ device }: { device: DeviceRow }): ReactNode {
         showToast({ message: t('common.saved') });
       }
       router.back();
+      if (changes.listPriceKurus && device.status === 'in_stock') {
+        await offerReprint(device.id);
+      }
     },
   });
   useDiscardGuard(form);

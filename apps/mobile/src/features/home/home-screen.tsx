@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useHasPermission, useLocalQuery, useRefresh } from '../../data';
 import { ErrorState } from '../../feedback';
 import { ScrollBody, TabScreen } from '../../ui';
+import { NotificationBell } from '../notifications/notification-bell';
 import { PeriodSelector } from '../periods/period-selector';
 import { usePeriod } from '../periods/use-period';
 import { StoreSwitcher } from '../stores/store-switcher';
@@ -34,7 +35,7 @@ export function HomeScreen(): ReactNode {
   const canViewFinance = useHasPermission('viewFinance');
   const refresh = useRefresh();
   return (
-    <TabScreen title={<StoreSwitcher />}>
+    <TabScreen title={<StoreSwitcher />} headerAction={<NotificationBell />}>
       <ScrollBody onRefresh={refresh}>
         <SyncBanner />
         <FirstDeviceCard />

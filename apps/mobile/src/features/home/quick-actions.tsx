@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ArrowDownToLineIcon from 'lucide-react-native/icons/arrow-down-to-line';
+import HeadphonesIcon from 'lucide-react-native/icons/headphones';
 import ReceiptTurkishLiraIcon from 'lucide-react-native/icons/receipt-turkish-lira';
 import TagIcon from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
@@ -19,6 +20,11 @@ export function QuickActions(): ReactNode {
         icon={TagIcon}
         label={t('home.sell')}
         onPress={() => router.navigate('/devices/sell')}
+      />
+      <ActionTile
+        icon={HeadphonesIcon}
+        label={t('home.accessory')}
+        onPress={() => router.navigate('/accessories/sell')}
       />
       <ActionTile
         icon={ReceiptTurkishLiraIcon}

@@ -4,7 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalQuery } from '../../data';
 import { ErrorState } from '../../feedback';
-import { Button, Notice, Screen, ScrollBody, Text } from '../../ui';
+import { Button, Notice, Row, Screen, ScrollBody, Text } from '../../ui';
+import { RegistryCheckButton, type RegistryResult } from '../registry/registry-check-button';
+import { RegistryNotice } from '../registry/registry-notice';
+import { toRegistryParams } from '../registry/registry-params';
 import { IdentifierField } from './identifier-field';
 import { parseIdentifier, toIdentifierInput } from './identifier-input';
 import { IdentifyResult } from './identify-result';
@@ -20,6 +23,10 @@ export function IdentifyScreen(): ReactNode {
     refetch,
   } = useLocalQuery('devices.identify', identifier ? { code: identifier } : null);
 
+  const [registryResults, setRegistryResults] = useState<Record<string, RegistryResult>>({});
+  const imei = input.kind === 'imei' ? identifier : null;
+  const registryResult = registryResults[imei ?? ''];
+
   function openNextFlow(): void {
     if (result?.nextFlow === 'sale') {
       router.navigate(`/devices/${result.device.id}/sell`);
@@ -27,7 +34,10 @@ export function IdentifyScreen(): ReactNode {
       const params = result.device
         ? { deviceId: result.device.id }
         : { [input.kind]: identifier, imei2: input.imei2 };
-      router.navigate({ pathname: '/devices/purchase', params });
+      router.navigate({
+        pathname: '/devices/purchase',
+        params: { ...params, ...toRegistryParams(registryResult) },
+      });
     }
   }
 
@@ -35,11 +45,18 @@ export function IdentifyScreen(): ReactNode {
     <Screen title={t('identify.title')}>
       <ScrollBody
         footer={
-          <Button
-            label={t(`identify.actions.${result?.nextFlow ?? 'purchase'}`)}
-            isDisabled={!result}
-            onPress={openNextFlow}
-          />
+          <Row gap="sm" align="stretch">
+            <RegistryCheckButton
+              imei={imei}
+              onResult={(newResult) => setRegistryResults({ [imei ?? '']: newResult })}
+            />
+            <Button
+              isFlexible
+              label={t(`identify.actions.${result?.nextFlow ?? 'purchase'}`)}
+              isDisabled={!result}
+              onPress={openNextFlow}
+            />
+          </Row>
         }
       >
         <IdentifierField value={input} onChange={setInput} onSubmit={openNextFlow} />
@@ -52,6 +69,7 @@ export function IdentifyScreen(): ReactNode {
           </Text>
         )}
         {result && <IdentifyResult result={result} />}
+        {registryResult && <RegistryNotice status={registryResult.registryStatus} />}
         {error && <ErrorState error={error} onRetry={refetch} />}
       </ScrollBody>
     </Screen>

@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCredentials } from '../../state/app-stores';
+import { UploadQueueProvider } from '../documents/upload-queue-provider';
+import { PushHandler } from '../notifications/push-handler';
 import { ConnectionProvider } from '../sync/connection-provider';
 import { StoreProvider } from '../sync/store-provider';
 import { useStackOptions } from './use-stack-options';
@@ -17,11 +19,14 @@ export function AccountLayout(): ReactNode {
       token={credentials.token}
       userId={credentials.userId}
     >
-      <StoreProvider>
-        <Stack screenOptions={stackOptions}>
-          <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-        </Stack>
-      </StoreProvider>
+      <UploadQueueProvider>
+        <StoreProvider>
+          <Stack screenOptions={stackOptions}>
+            <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+          </Stack>
+          <PushHandler />
+        </StoreProvider>
+      </UploadQueueProvider>
     </ConnectionProvider>
   );
 }

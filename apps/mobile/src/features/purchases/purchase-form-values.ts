@@ -18,6 +18,8 @@ import {
   toDeviceFormValues,
   type DeviceFormValues,
 } from '../devices/form/device-form-values';
+import type { Attachment } from '../documents/attachments';
+import type { RegistryResult } from '../registry/registry-check-button';
 
 type PurchaseInput = MutationInput<'devices.purchase'>;
 
@@ -31,6 +33,8 @@ export interface PurchaseFormValues extends DeviceFormValues {
   paymentMethod: PaymentMethod;
   customerId: string | null;
   note: string;
+  isSmsRequested: boolean;
+  attachments: Attachment[];
 }
 
 export const purchaseFormSchema = deviceFormSchema.shape({
@@ -61,6 +65,14 @@ export function toRepurchaseDraft(device: DeviceRow): PurchaseDraft {
   };
 }
 
+export function addRegistryResult(
+  draft: PurchaseDraft,
+  result: RegistryResult | undefined,
+): PurchaseDraft {
+  const { model, ...registryFields } = result ?? {};
+  return { ...draft, ...registryFields, device: { ...draft.device, ...model } };
+}
+
 export function toPurchaseFormValues(draft: PurchaseDraft): PurchaseFormValues {
   return {
     ...toDeviceFormValues(draft.device),
@@ -68,6 +80,8 @@ export function toPurchaseFormValues(draft: PurchaseDraft): PurchaseFormValues {
     paymentMethod: draft.paymentMethod ?? 'cash',
     customerId: draft.customerId ?? null,
     note: draft.note ?? '',
+    isSmsRequested: false,
+    attachments: [],
   };
 }
 
@@ -84,5 +98,7 @@ export function toPurchase(
     device: toDeviceFields(values),
     priceKurus: toKurus(values.price),
     note: toNullableText(values.note),
+    registryStatus: draft.registryStatus,
+    registryModelText: draft.registryModelText,
   };
 }

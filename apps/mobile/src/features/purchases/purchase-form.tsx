@@ -13,6 +13,7 @@ import {
 import { useServices } from '../../services';
 import { ScrollBody, Section } from '../../ui';
 import { PaymentMethodControl } from '../cash/payment-method-control';
+import { useLastPriceHint } from '../catalog/use-last-price-hint';
 import { CustomerField } from '../customers/customer-field';
 import { CollapsedDetailFields } from '../devices/form/collapsed-detail-fields';
 import {
@@ -20,9 +21,16 @@ import {
   ListingFields,
   SpecificationFields,
 } from '../devices/form/device-form-fields';
+import { useSaveAttachments } from '../documents/attachments';
+import { AttachmentsField } from '../documents/attachments-field';
+import { RegistryNotice } from '../registry/registry-notice';
+import { useRegistryParams } from '../registry/registry-params';
+import { useConfirmRegistryRisk } from '../registry/use-confirm-registry-risk';
+import { SmsToggle } from '../sms/sms-toggle';
 import { useResubmission } from '../sync/use-resubmission';
 import { openTransactionResult } from '../transactions/open-transaction-result';
 import {
+  addRegistryResult,
   purchaseFormSchema,
   toPurchase,
   toPurchaseFormValues,
@@ -30,15 +38,34 @@ import {
   type PurchaseFormValues,
 } from './purchase-form-values';
 
+function PriceField(): ReactNode {
+  const { t } = useTranslation();
+  const { control } = useFormContext<PurchaseFormValues>();
+  const [model, storageGb] = useWatch({ control, name: ['model', 'storageGb'] });
+  const hint = useLastPriceHint('purchase', model, storageGb);
+  return (
+    <FormMoneyField
+      control={control}
+      name="price"
+      label={t('purchases.price')}
+      variant="display"
+      hint={hint}
+    />
+  );
+}
+
 function SellerSection(): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<PurchaseFormValues>();
-  const condition = useWatch({ control, name: 'condition' });
+  const [condition, customerId] = useWatch({ control, name: ['condition', 'customerId'] });
   const hint = isSellerRequired(condition) ? t('purchases.sellerRequired') : t('common.optional');
   return (
     <Section title={t('customers.parties.seller')}>
       <FormField control={control} name="customerId">
         {(field) => <CustomerField party="seller" hint={hint} {...field} />}
+      </FormField>
+      <FormField control={control} name="isSmsRequested">
+        {(field) => <SmsToggle customerId={customerId} {...field} />}
       </FormField>
     </Section>
   );
@@ -48,18 +75,34 @@ export function PurchaseForm({ draft: newDraft }: { draft: PurchaseDraft }): Rea
   const { t } = useTranslation();
   const { random } = useServices();
   const { rejectedInput, saveMutation } = useResubmission('devices.purchase');
-  const draft = rejectedInput ?? newDraft;
+  const registryResult = useRegistryParams();
+  const draft: PurchaseDraft = rejectedInput ?? addRegistryResult(newDraft, registryResult);
+  const registryStatus = draft.registryStatus ?? 'unchecked';
+  const confirmRegistryRisk = useConfirmRegistryRisk();
+  const saveAttachments = useSaveAttachments();
   const form = useAppForm({
     schema: purchaseFormSchema,
     defaultValues: toPurchaseFormValues(draft),
     async onSubmit(values) {
+      if (!(await confirmRegistryRisk(registryStatus))) {
+        return false;
+      }
       const { customerId, paymentMethod } = values;
-      const { purchaseId } = await saveMutation({
+      const { deviceId, purchaseId, mutationId } = await saveMutation({
         ...toPurchase(values, draft, random),
         customerId,
         paymentMethod,
       });
-      openTransactionResult(purchaseId);
+      await saveAttachments(values.attachments, {
+        deviceId,
+        customerId,
+        transactionId: purchaseId,
+      });
+      openTransactionResult(
+        purchaseId,
+        values.isSmsRequested ? { purchaseId, mutationId } : undefined,
+      );
+      return true;
     },
   });
   useDiscardGuard(form);
@@ -77,18 +120,17 @@ export function PurchaseForm({ draft: newDraft }: { draft: PurchaseDraft }): Rea
           />
         }
       >
+        <RegistryNotice status={registryStatus} />
         <DeviceModelField />
-        <FormMoneyField
-          control={control}
-          name="price"
-          label={t('purchases.price')}
-          variant="display"
-        />
+        <PriceField />
         <FormField control={control} name="paymentMethod">
           {(field) => <PaymentMethodControl {...field} />}
         </FormField>
         <SpecificationFields />
         <SellerSection />
+        <FormField control={control} name="attachments">
+          {(field) => <AttachmentsField {...field} />}
+        </FormField>
         <ListingFields />
         <CollapsedDetailFields>
           <FormNoteField control={control} name="note" />

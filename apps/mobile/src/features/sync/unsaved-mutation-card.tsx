@@ -1,12 +1,12 @@
 import { getDeviceName, isMutationName } from '@phone-shop/domain';
 import { router } from 'expo-router';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection, useLocalQuery, useRunMutation } from '../../data';
 import { useRunAction } from '../../feedback';
 import { joinDetails, useFormat } from '../../i18n';
 import { Button, Card, Column, Notice, Row, Text, type ButtonProps } from '../../ui';
-import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { getOperationTitle, parseMutationDetails } from './describe-mutation';
 import { parseMutationInput, type UnsavedMutation } from './use-unsaved-mutations';
 

@@ -10,6 +10,7 @@ import { QueryBoundary } from '../../feedback';
 import { useFormat } from '../../i18n';
 import { useServices } from '../../services';
 import {
+  ActionTileRow,
   ANIMATION_DURATION_MS,
   Button,
   Column,
@@ -20,6 +21,7 @@ import {
   spacing,
   Text,
 } from '../../ui';
+import { LabelActionTiles } from '../labels/label-action-tiles';
 import { ConnectionBanner } from '../sync/sync-banner';
 import { TransactionSummary, type Transaction } from './transaction-summary';
 
@@ -27,7 +29,9 @@ function ResultHeader({ transaction }: { transaction: Transaction }): ReactNode 
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { playHaptic } = useServices();
-  useEffect(() => { playHaptic('success'); }, [playHaptic]);
+  useEffect(() => {
+    playHaptic('success');
+  }, [playHaptic]);
   return (
     <Column align="center" gap="md" style={{ paddingBottom: spacing.md }}>
       <Animated.View entering={ZoomIn.duration(ANIMATION_DURATION_MS)}>
@@ -54,6 +58,11 @@ function TransactionResult({ transaction }: { transaction: Transaction }): React
       <ResultHeader transaction={transaction} />
       <ConnectionBanner />
       <TransactionSummary transaction={transaction} />
+      {transaction.kind === 'purchase' && (
+        <ActionTileRow>
+          <LabelActionTiles device={transaction.device} />
+        </ActionTileRow>
+      )}
     </ScrollBody>
   );
 }

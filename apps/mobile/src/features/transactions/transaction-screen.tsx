@@ -6,6 +6,7 @@ import { CorrectionActions, QueryBoundary, useRunAction } from '../../feedback';
 import { useFormat } from '../../i18n';
 import { Card, DetailRow, PendingBadge, RowGroup, Screen, ScrollBody } from '../../ui';
 import { HeadlineAmount } from '../cash/headline-amount';
+import { DocumentsSection } from '../documents/documents-section';
 import { TransactionSummary, type Transaction } from './transaction-summary';
 
 function TransactionActions({ transaction }: { transaction: Transaction }): ReactNode {
@@ -67,6 +68,11 @@ function TransactionDetails({ transaction }: { transaction: Transaction }): Reac
         )}
       </RowGroup>
       <TransactionActions transaction={transaction} />
+      <DocumentsSection
+        transactionId={transaction.id}
+        deviceId={transaction.deviceId}
+        customerId={transaction.customerId}
+      />
     </ScrollBody>
   );
 }

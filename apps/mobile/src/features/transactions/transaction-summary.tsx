@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
 import { DetailRow, RowGroup } from '../../ui';
 import { DeviceSummaryRow, openDevice } from '../devices/device-row';
+import { SmsStatusRow } from '../sms/sms-status-row';
 
 export type Transaction = QueryOutput<'transactions.get'>;
 
@@ -21,6 +22,7 @@ export function TransactionSummary({ transaction }: { transaction: Transaction }
       {kind === 'purchase' && customerName !== null && (
         <DetailRow label={t('customers.parties.seller')} value={customerName} />
       )}
+      {kind === 'purchase' && <SmsStatusRow purchaseId={transaction.id} />}
       {paymentMethod !== null && (
         <DetailRow label={t('cash.paymentMethod')} value={t(`cash.methods.${paymentMethod}`)} />
       )}

@@ -7,6 +7,8 @@ import { useFormat } from '../../../i18n';
 import { useServices } from '../../../services';
 import { useToday } from '../../../state/use-today';
 import { DetailRow, Icon, RowGroup } from '../../../ui';
+import { RegistryRow } from '../../registry/registry-row';
+import { SmsStatusRow } from '../../sms/sms-status-row';
 import { countDaysInStock } from '../device-text';
 
 function IdentifierRow({
@@ -63,6 +65,8 @@ export function DeviceFacts({ device }: { device: DeviceRow }): ReactNode {
       <IdentifierRow field="imei" identifier={device.imei} />
       <IdentifierRow field="imei2" identifier={device.imei2} />
       <IdentifierRow field="serial" identifier={device.serial} />
+      <RegistryRow device={device} />
+      <SmsStatusRow purchaseId={device.purchaseId} />
       <WarrantyRow warrantyEnd={device.warrantyEnd} today={today} />
       {device.batteryHealthPercent !== null && (
         <DetailRow

@@ -1,18 +1,15 @@
 import type { DeviceRow } from '@phone-shop/domain';
 import type { ReactNode } from 'react';
-import { Column, DeviceIllustration, PendingBadge, Row, Text } from '../../../ui';
+import { Column, PendingBadge, Row, Text } from '../../../ui';
+import { DeviceThumbnail } from '../../documents/device-thumbnail';
+import { RegistryBadge } from '../../registry/registry-badge';
 import { DeviceStatusBadge } from '../device-status-badge';
 import { formatSpecifications } from '../device-text';
 
 export function DeviceHeader({ device }: { device: DeviceRow }): ReactNode {
   return (
     <Row gap="lg">
-      <DeviceIllustration
-        type={device.type}
-        colour={device.colour}
-        size={84}
-        background="surface"
-      />
+      <DeviceThumbnail device={device} size={84} background="surface" />
       <Column isFlexible gap="xs">
         <Column>
           {device.brand !== null && (
@@ -29,6 +26,7 @@ export function DeviceHeader({ device }: { device: DeviceRow }): ReactNode {
         </Column>
         <Row gap="xs" canWrap>
           <DeviceStatusBadge status={device.status} />
+          <RegistryBadge status={device.registryStatus} />
           {device.version === null && <PendingBadge />}
         </Row>
       </Column>

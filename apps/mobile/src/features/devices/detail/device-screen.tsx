@@ -14,6 +14,8 @@ import {
   ScrollBody,
   Section,
 } from '../../../ui';
+import { DocumentsSection } from '../../documents/documents-section';
+import { LabelActionTiles } from '../../labels/label-action-tiles';
 import { TransactionRow } from '../../transactions/transaction-row';
 import { DeviceFacts } from './device-facts';
 import { DeviceHeader } from './device-header';
@@ -49,13 +51,16 @@ function DeviceDetails({ device }: { device: Device }): ReactNode {
     <ScrollBody footer={<PrimaryAction device={device} />} onRefresh={refresh}>
       <DeviceHeader device={device} />
       <DevicePrices device={device} />
-      <ActionTileRow>
-        <ActionTile
-          icon={PencilIcon}
-          label={t('common.edit')}
-          onPress={() => router.navigate(`/devices/${device.id}/edit`)}
-        />
-      </ActionTileRow>
+      {device.status === 'in_stock' && (
+        <ActionTileRow>
+          <LabelActionTiles device={device} />
+          <ActionTile
+            icon={PencilIcon}
+            label={t('common.edit')}
+            onPress={() => router.navigate(`/devices/${device.id}/edit`)}
+          />
+        </ActionTileRow>
+      )}
       <DeviceFacts device={device} />
       <Section title={t('devices.history')}>
         <RowGroup>
@@ -64,6 +69,7 @@ function DeviceDetails({ device }: { device: Device }): ReactNode {
           ))}
         </RowGroup>
       </Section>
+      <DocumentsSection deviceId={device.id} />
     </ScrollBody>
   );
 }

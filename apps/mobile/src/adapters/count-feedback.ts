@@ -1,0 +1,3 @@
+import type { CountFeedbackServices } from '../services';
+
+export const nativeCountFeedbackServices: CountFeedbackServices = {};

@@ -1,0 +1,3 @@
+import type { FileServices } from '../services';
+
+export const nativeFileServices: FileServices = {};

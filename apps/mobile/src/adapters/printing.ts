@@ -1,0 +1,3 @@
+import type { PrintingServices } from '../services';
+
+export const nativePrintingServices: PrintingServices = {};

@@ -1,0 +1,3 @@
+import type { PushServices } from '../services';
+
+export const nativePushServices: PushServices = {};

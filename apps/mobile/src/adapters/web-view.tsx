@@ -1,0 +1,3 @@
+import type { WebViewServices } from '../services';
+
+export const nativeWebViewServices: WebViewServices = {};

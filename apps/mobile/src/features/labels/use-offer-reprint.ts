@@ -1,0 +1,3 @@
+export function useOfferReprint(): (deviceId: string) => Promise<void> {
+  return () => Promise.resolve();
+}

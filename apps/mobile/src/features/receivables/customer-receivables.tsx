@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function CustomerReceivables(_props: { customerId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,1 @@
+export const smsConfirmationsSql = `select 1;`;

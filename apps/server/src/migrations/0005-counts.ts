@@ -1,0 +1,1 @@
+export const countsSql = `select 1;`;

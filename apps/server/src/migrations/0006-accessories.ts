@@ -1,0 +1,1 @@
+export const accessoriesSql = `select 1;`;

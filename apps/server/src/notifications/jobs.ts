@@ -1,0 +1,5 @@
+import type { Job } from '../jobs/job';
+
+export const notificationJobs: Job<unknown>[] = [
+  { name: 'notification', runJob: () => Promise.resolve() },
+];

@@ -1,0 +1,3 @@
+export interface PushSender {
+  close(): Promise<void>;
+}

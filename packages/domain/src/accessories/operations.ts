@@ -1,0 +1,3 @@
+export const accessoryQueries = {};
+
+export const accessoryMutations = {};

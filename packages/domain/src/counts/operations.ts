@@ -1,0 +1,3 @@
+export const countQueries = {};
+
+export const countMutations = {};

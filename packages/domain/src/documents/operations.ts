@@ -1,0 +1,3 @@
+export const documentQueries = {};
+
+export const documentMutations = {};

@@ -1,0 +1,3 @@
+export const smsConfirmationQueries = {};
+
+export const smsConfirmationMutations = {};
