@@ -1,9 +1,9 @@
+import { DEFAULT_STAFF_PERMISSIONS } from '@phone-shop/domain';
 import { createApiClient } from '@phone-shop/mobile/api';
 import { createSession } from '@phone-shop/server';
-import { writeMemberProfile } from '../../apps/server/src/memberships/membership-records';
-import { lockStore } from '../../apps/server/src/sync/store-lock';
 import type { DevServer } from '../server/create-dev-server';
-import { createApiMember, type ApiMember, type ApiUser } from './store-client';
+import { addMember } from './add-member';
+import type { ApiMember, ApiUser } from './store-client';
 
 export const DEMO_OWNER = { email: 'owner@example.com', name: 'Kemal Aydın' };
 export const DEMO_STAFF = { email: 'staff@example.com', name: 'Zeynep Kaya' };
@@ -32,29 +32,11 @@ export async function createDemoUser(
     { apiUrl: '', fetch: (url, init) => injectRequest(server, url, init) },
     credentials.token,
   );
-  await server.context.database
-    .updateTable('user')
-    .set({ name })
-    .where('email', '=', email)
-    .execute();
+  await api.account.rename.mutate({ name });
   return { ...credentials, email, api };
 }
 
-export async function addDemoStaff(server: DevServer, { storeId }: ApiMember): Promise<ApiMember> {
+export async function addDemoStaff(server: DevServer, owner: ApiMember): Promise<ApiMember> {
   const user = await createDemoUser(server, DEMO_STAFF);
-  const { database } = server.context;
-  await database
-    .insertInto('membership')
-    .values({
-      storeId,
-      userId: user.userId,
-      inviteEmail: user.email,
-      role: 'staff',
-      permissions: ['manageCounts'],
-      status: 'active',
-      createdAt: new Date().toISOString(),
-    })
-    .execute();
-  await writeMemberProfile(await lockStore(database, storeId), user.userId);
-  return createApiMember(user, storeId);
+  return addMember(owner, user, { role: 'staff', permissions: DEFAULT_STAFF_PERMISSIONS });
 }

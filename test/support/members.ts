@@ -1,30 +1,29 @@
 import type { Permission } from '@phone-shop/domain';
-import { writeMemberProfile } from '../../apps/server/src/memberships/membership-records';
-import { lockStore } from '../../apps/server/src/sync/store-lock';
-import { createApiMember, type ApiMember } from '../../dev/demo/store-client';
-import { signInUser } from './api-users';
-import type { RunningServer } from './start-server';
+import { addMember } from '../../dev/demo/add-member';
+import type { ApiMember } from '../../dev/demo/store-client';
+import { createEmail, signInUser, type ServerAddress } from './api-users';
 
 /** Adds a new user to the owner's store as staff with exactly `permissions`. */
 export async function addStaff(
-  server: RunningServer,
-  { storeId }: ApiMember,
+  server: ServerAddress,
+  owner: ApiMember,
   permissions: Permission[] = [],
 ) {
-  const user = await signInUser(server);
-  const { database } = server.context;
-  await database
-    .insertInto('membership')
-    .values({
-      storeId,
-      userId: user.userId,
-      inviteEmail: user.email,
-      role: 'staff',
-      permissions,
-      status: 'active',
-      createdAt: new Date().toISOString(),
-    })
-    .execute();
-  await writeMemberProfile(await lockStore(database, storeId), user.userId);
-  return createApiMember(user, storeId);
+  return addMember(owner, await signInUser(server), { role: 'staff', permissions });
+}
+
+/** Adds a new user to the owner's store as a second owner. */
+export async function addOwner(server: ServerAddress, owner: ApiMember) {
+  return addMember(owner, await signInUser(server), { role: 'owner', permissions: [] });
+}
+
+/** Invites `email` with the default permissions, and returns the ids that name the invitation. */
+export async function inviteStaff({ api, storeId }: ApiMember, email = createEmail()) {
+  const { membershipId } = await api.memberships.invite.mutate({
+    storeId,
+    email,
+    role: 'staff',
+    permissions: ['manageCounts'],
+  });
+  return { storeId, membershipId };
 }

@@ -1,12 +1,13 @@
 import type { Account } from '@phone-shop/domain';
 import { renewSession, type Session } from '../auth/sessions';
+import { listInvitations } from '../memberships/received-invitations';
 import type { ServerContext } from '../server-context';
 
 export async function getAccount(server: ServerContext, session: Session): Promise<Account> {
   // The version is read first, so a concurrent change makes the phone fetch the account again.
   const { version, ...user } = await server.database
     .selectFrom('user')
-    .select(['id', 'email', 'name', 'version'])
+    .select(['id', 'email', 'name', 'language', 'themePreference', 'version'])
     .where('id', '=', session.userId)
     .executeTakeFirstOrThrow();
   const stores = await server.database
@@ -23,7 +24,10 @@ export async function getAccount(server: ServerContext, session: Session): Promi
     version,
     user,
     stores,
+    invitations: await listInvitations(server.database, session.email),
     sessionExpiresAt: await renewSession(server, session),
     publicUrl: server.config.publicUrl,
+    isSmsConfigured: server.smsSender !== null,
+    isPushConfigured: server.pushSender !== null,
   };
 }

@@ -1,4 +1,4 @@
-import type { Language, Timestamp } from '@phone-shop/domain';
+import type { Language, ThemePreference, Timestamp } from '@phone-shop/domain';
 import type { Generated } from 'kysely';
 
 interface UserRow {
@@ -8,6 +8,7 @@ interface UserRow {
   email: string;
   name: string;
   language: Language;
+  themePreference: Generated<ThemePreference>;
   version: Generated<number>;
   createdAt: Timestamp;
 }

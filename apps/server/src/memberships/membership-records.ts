@@ -36,6 +36,26 @@ export function createNotMemberError(storeId: string): DomainError {
   return new DomainError('FORBIDDEN', `The user is not a member of storeId=${storeId}`);
 }
 
+/** Returns the store's active members, the longest-standing first. */
+export function listActiveMembers(
+  database: ServerDatabase,
+  storeId: string,
+): Promise<Membership[]> {
+  return database
+    .selectFrom('membership')
+    .select(['userId', 'role', 'permissions'])
+    .where('storeId', '=', storeId)
+    .where('status', '=', 'active')
+    .orderBy('createdAt')
+    .$narrowType<{ userId: string }>()
+    .execute();
+}
+
+export async function listOwnerIds(database: ServerDatabase, storeId: string): Promise<string[]> {
+  const members = await listActiveMembers(database, storeId);
+  return members.filter(({ role }) => role === 'owner').map(({ userId }) => userId);
+}
+
 /** Copies the user's name into the store's synced `memberProfile` table, under the store lock. */
 export async function writeMemberProfile(
   {

@@ -24,10 +24,22 @@ interface MembershipRow {
   role: Role;
   permissions: Permission[];
   status: MembershipStatus;
+  /** The sender and time of the latest invitation mail. Null for the store's creator. */
+  invitedBy: string | null;
+  invitedAt: Timestamp | null;
   createdAt: Timestamp;
 }
 
+/** A recent invitation mail, counted against the daily limits. */
+interface InvitationMailRow {
+  id: Generated<string>;
+  senderId: string;
+  recipient: string;
+  sentAt: Timestamp;
+}
+
 export interface MembershipTables {
+  invitationMail: InvitationMailRow;
   membership: MembershipRow;
   store: StoreRow;
 }

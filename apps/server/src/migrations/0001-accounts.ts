@@ -5,6 +5,8 @@ export const accountsSql = `
     email text not null unique check (email = lower(email)),
     name text not null,
     language text not null check (language in ('tr', 'en')),
+    "themePreference" text not null default 'system'
+      check ("themePreference" in ('system', 'light', 'dark')),
     version bigint not null default 1,
     "createdAt" timestamptz not null
   );
@@ -49,10 +51,21 @@ export const accountsSql = `
       'viewFinance', 'editPrices', 'deleteRecords', 'manageCounts', 'viewIdDocuments'
     ]),
     status text not null check (status in ('invited', 'active', 'removed')),
+    "invitedBy" uuid references "user",
+    "invitedAt" timestamptz,
     "createdAt" timestamptz not null,
     unique ("userId", "storeId"),
     unique ("storeId", "inviteEmail"),
-    check (status <> 'active' or "userId" is not null)
+    check (status <> 'active' or "userId" is not null),
+    check (status <> 'invited' or ("invitedBy" is not null and "invitedAt" is not null))
+  );
+  create index on membership ("inviteEmail");
+
+  create table "invitationMail" (
+    id uuid primary key default gen_random_uuid(),
+    "senderId" uuid not null references "user",
+    recipient text not null,
+    "sentAt" timestamptz not null
   );
 
   create table "memberProfile" (

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { idSchema, storeFieldsSchema } from '@phone-shop/domain';
-import { createParser, createRouter, signedInProcedure } from '../api/trpc';
+import { createParser, createRouter, signedInProcedure, storeProcedure } from '../api/trpc';
+import { runStoreMutation } from '../sync/run-store-mutation';
 import { createStore } from './create-store';
+import { updateStore } from './update-store';
 
 export const storeRouter = createRouter({
   create: signedInProcedure
@@ -10,4 +12,11 @@ export const storeRouter = createRouter({
       await createStore(ctx.server, ctx.session, storeId, fields);
       return { storeId };
     }),
+
+  update: storeProcedure
+    .meta({ permission: 'owner' })
+    .input(createParser(storeFieldsSchema.shape({ storeId: idSchema.required() })))
+    .mutation(({ ctx, input }) =>
+      runStoreMutation(ctx.server, ctx.access, (context) => updateStore(context, input)),
+    ),
 });
