@@ -4,16 +4,25 @@ import { StyleSheet } from 'react-native';
 import type { ScannerServices, ScannerViewProps } from '../services';
 
 // Android reports one code per frame, so a box's product barcode must not compete with its IMEI.
-const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr', 'code128', 'datamatrix'] };
+const BARCODE_SETTINGS = {
+  device: { barcodeTypes: ['qr', 'code128', 'datamatrix'] },
+  product: { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39'] },
+} satisfies Record<string, BarcodeSettings>;
 
-function CameraScannerView({ onScan, onError, isTorchOn, zoom }: ScannerViewProps): ReactNode {
+function CameraScannerView({
+  onScan,
+  onError,
+  isTorchOn,
+  zoom,
+  codeKind = 'device',
+}: ScannerViewProps): ReactNode {
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
       facing="back"
       enableTorch={isTorchOn}
       zoom={zoom}
-      barcodeScannerSettings={BARCODE_SETTINGS}
+      barcodeScannerSettings={BARCODE_SETTINGS[codeKind]}
       onBarcodeScanned={({ data }) => onScan(data)}
       onMountError={onError}
     />

@@ -7,6 +7,8 @@ export interface ScannerViewProps {
   isTorchOn: boolean;
   /** From 0 (none) to 1 (the camera's maximum). */
   zoom: number;
+  /** Selects the symbologies: `device` (the default) for IMEIs and labels, `product` for retail. */
+  codeKind?: 'device' | 'product';
 }
 
 export interface ScannerServices {

@@ -1,1 +1,11 @@
-export {};
+export type { Accessory } from './accessory-queries';
+export * from './accessory-schemas';
+export { getStockLevel, normalizeSku, type StockLevel } from './accessory-values';
+export type { AccessoryMovement } from './movement-queries';
+export {
+  MAX_SALE_ACCESSORY_COUNT,
+  type NamedSaleAccessory,
+  type SaleAccessory,
+} from './sale-accessories';
+export * from './tables';
+export * from './visibility';
