@@ -1,4 +1,5 @@
 import { Logger, run, type TaskList } from 'graphile-worker';
+import { documentJobs } from '../documents/jobs';
 import { membershipJobs } from '../memberships/jobs';
 import { notificationJobs } from '../notifications/jobs';
 import type { ServerContext } from '../server-context';
@@ -11,7 +12,7 @@ export interface JobRunner {
 }
 
 export function startJobRunner(server: ServerContext): Promise<JobRunner> {
-  const jobs: Job<unknown>[] = [...membershipJobs, ...notificationJobs];
+  const jobs: Job<unknown>[] = [...documentJobs, ...membershipJobs, ...notificationJobs];
   const taskList: TaskList = {};
   for (const job of jobs) {
     taskList[job.name] = (payload) => job.runJob(server, payload);
