@@ -1,6 +1,7 @@
 import { DomainError } from '../errors';
 import type { MutationContext } from '../operations/context';
 import { requireRow } from '../operations/rows';
+import { hasSufficientStock } from './accessory-values';
 import type { AccessoryRow } from './tables';
 
 export async function getAccessoryOrThrow(
@@ -40,7 +41,7 @@ export async function assertSkuAvailable(
 }
 
 export function assertSufficientStock(accessory: AccessoryRow, quantityDelta: number): void {
-  if (quantityDelta < 0 && accessory.quantity + quantityDelta < 0) {
+  if (!hasSufficientStock(accessory, quantityDelta)) {
     throw new DomainError(
       'INSUFFICIENT_STOCK',
       `accessoryId=${accessory.id} has quantity=${accessory.quantity}, quantityDelta=${quantityDelta}`,

@@ -21,6 +21,14 @@ export function getAccessoryTextColumns(
   };
 }
 
+/** An increase is always allowed, even if a correction has left the quantity below zero. */
+export function hasSufficientStock(
+  { quantity }: Pick<AccessoryRow, 'quantity'>,
+  quantityDelta: number,
+): boolean {
+  return quantityDelta >= 0 || quantity + quantityDelta >= 0;
+}
+
 export type StockLevel = 'in_stock' | 'low' | 'out';
 
 export function getStockLevel({

@@ -1,6 +1,11 @@
 export type { Accessory } from './accessory-queries';
 export * from './accessory-schemas';
-export { getStockLevel, normalizeSku, type StockLevel } from './accessory-values';
+export {
+  getStockLevel,
+  hasSufficientStock,
+  normalizeSku,
+  type StockLevel,
+} from './accessory-values';
 export type { AccessoryMovement } from './movement-queries';
 export {
   MAX_SALE_ACCESSORY_COUNT,

@@ -1,0 +1,1 @@
+export { CorrectQuantityScreen as default } from '../../../../features/accessories/movements/correct-quantity-screen';

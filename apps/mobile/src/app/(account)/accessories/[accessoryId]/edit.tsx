@@ -1,0 +1,1 @@
+export { EditAccessoryScreen as default } from '../../../../features/accessories/edit-accessory-screen';

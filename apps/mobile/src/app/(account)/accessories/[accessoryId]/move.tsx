@@ -1,0 +1,1 @@
+export { NewMovementScreen as default } from '../../../../features/accessories/movements/new-movement-screen';

@@ -1,0 +1,1 @@
+export { EditMovementScreen as default } from '../../../../../features/accessories/movements/edit-movement-screen';

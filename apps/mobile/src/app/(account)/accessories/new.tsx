@@ -1,0 +1,1 @@
+export { NewAccessoryScreen as default } from '../../../features/accessories/new-accessory-screen';

@@ -1,0 +1,1 @@
+export { SellAccessoryScreen as default } from '../../../features/accessories/sell-accessory-screen';
