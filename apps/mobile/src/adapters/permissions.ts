@@ -6,6 +6,7 @@ import {
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 import type { Permissions, PermissionStatus } from '../services';
+import { createAndroidChannel } from './push';
 
 function toPermissionStatus({
   granted,
@@ -28,11 +29,11 @@ export const nativePermissions: Permissions = {
     return toPermissionStatus(await response);
   },
   async requestPermission(kind) {
-    const response =
-      kind === 'camera'
-        ? Camera.requestCameraPermissionsAsync()
-        : Notifications.requestPermissionsAsync();
-    return toPermissionStatus(await response);
+    if (kind === 'camera') {
+      return toPermissionStatus(await Camera.requestCameraPermissionsAsync());
+    }
+    await createAndroidChannel();
+    return toPermissionStatus(await Notifications.requestPermissionsAsync());
   },
   openSettings: () => Linking.openSettings(),
 };

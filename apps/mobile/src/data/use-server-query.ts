@@ -1,5 +1,5 @@
 import { readCacheEntry, writeCacheEntry } from '@phone-shop/sync';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { getErrorCode, type ApiClient } from '../api';
 import { useAccount, useConnection, useIsOffline } from './account-context';
 
@@ -20,6 +20,7 @@ export function useServerQuery<Data>(
   const { api, syncClient } = useConnection();
   const accountVersion = useAccount().version;
   const isOffline = useIsOffline();
+  const queryClient = useQueryClient();
 
   const stored = useQuery({
     queryKey: ['stored', cacheKey],
@@ -29,9 +30,13 @@ export function useServerQuery<Data>(
   const request = useQuery({
     queryKey: ['server', cacheKey, accountVersion, isOffline],
     staleTime: 0,
-    async queryFn() {
-      await writeCacheEntry(syncClient.database, cacheKey, await fetchData(api));
-      await stored.refetch();
+    async queryFn({ signal }) {
+      const response = await fetchData(api);
+      // A superseded request may finish last, and must not overwrite the newer response.
+      if (!signal.aborted) {
+        await writeCacheEntry(syncClient.database, cacheKey, response);
+        queryClient.setQueryData(['stored', cacheKey], response);
+      }
       return null;
     },
   });

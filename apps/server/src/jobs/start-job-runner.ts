@@ -1,4 +1,4 @@
-import { Logger, run, type TaskList } from 'graphile-worker';
+import { Logger, parseCronItems, run, type TaskList } from 'graphile-worker';
 import { documentJobs } from '../documents/jobs';
 import { membershipJobs } from '../memberships/jobs';
 import { notificationJobs } from '../notifications/jobs';
@@ -17,6 +17,9 @@ export function startJobRunner(server: ServerContext): Promise<JobRunner> {
   for (const job of jobs) {
     taskList[job.name] = (payload) => job.runJob(server, payload);
   }
+  const cronItems = jobs.flatMap(({ name, cronSchedule }) =>
+    cronSchedule ? [{ task: name, match: cronSchedule }] : [],
+  );
   // The metadata argument is dropped because it holds the job's payload.
   const logger = new Logger(() => (level: string, message) => {
     server.logger[level === 'error' ? 'error' : 'debug'](message);
@@ -26,7 +29,7 @@ export function startJobRunner(server: ServerContext): Promise<JobRunner> {
     concurrency: CONCURRENCY,
     maxPoolSize: CONCURRENCY,
     noHandleSignals: true,
-    parsedCronItems: [],
+    parsedCronItems: parseCronItems(cronItems),
     taskList,
     logger,
   });

@@ -15,3 +15,20 @@ export type DomainEvent =
   | { type: 'sms_failed'; deviceId: string; deviceName: string }
   | { type: 'invitation_sent'; membershipId: string; inviteEmail: string }
   | { type: 'invitation_accepted'; membershipId: string };
+
+export const NOTIFICATION_TARGET_TYPES = [
+  'device',
+  'count',
+  'audit_entry',
+  'rejected_mutation',
+  'invitation',
+  'membership',
+  'notification_list',
+] as const;
+
+/** The record that a tap on a notification opens. */
+export interface NotificationTarget {
+  storeId: string;
+  targetType: (typeof NOTIFICATION_TARGET_TYPES)[number];
+  targetId: string;
+}

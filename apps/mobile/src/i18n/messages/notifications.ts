@@ -1,3 +1,48 @@
 import { defineMessages } from '../define-messages';
 
-export const notifications = defineMessages({ en: {}, tr: {} });
+export const notifications = defineMessages({
+  en: {
+    title: 'Notifications',
+    titleWithUnread: 'Notifications, {{unreadCount}} unread',
+    unread: 'Unread',
+    unreadCount: '{{unreadCount}} unread',
+    allRead: "You're all caught up",
+    markAllRead: 'Mark all read',
+    markRead: 'Mark as read',
+    emptyTitle: 'No notifications yet',
+    emptyOwnerMessage:
+      "Your staff's purchases and sales, finished counts and anything that needs you appear here.",
+    emptyStaffMessage: "Invitations and seller SMS messages that couldn't be sent appear here.",
+    permissionTitle: 'Know what happens in the shop',
+    permissionMessage: 'Get these on your phone, even when the app is closed.',
+    allow: 'Turn on notifications',
+    blocked: 'Phone notifications are off, so they appear only here. Turn them on in Settings.',
+    notConfigured: "Phone notifications aren't set up on this server, so they appear only here.",
+    storeUnavailable: 'You no longer have access to the store this notification is about.',
+    storeSelected: 'Switched to {{storeName}}',
+    offlineTarget: "You're offline. The latest changes will appear when you reconnect.",
+    channelName: 'Shop activity',
+  },
+  tr: {
+    title: 'Bildirimler',
+    titleWithUnread: 'Bildirimler, {{unreadCount}} okunmamış',
+    unread: 'Okunmadı',
+    unreadCount: '{{unreadCount}} okunmamış',
+    allRead: 'Hepsini okudunuz',
+    markAllRead: 'Tümünü okundu yap',
+    markRead: 'Okundu olarak işaretle',
+    emptyTitle: 'Henüz bildirim yok',
+    emptyOwnerMessage:
+      'Çalışanlarınızın alış ve satışları, biten sayımlar ve sizi bekleyen işler burada görünür.',
+    emptyStaffMessage: 'Davetler ve satıcıya gönderilemeyen SMS mesajları burada görünür.',
+    permissionTitle: 'Mağazada olanlardan haberiniz olsun',
+    permissionMessage: 'Uygulama kapalıyken de telefonunuza bildirim gelsin.',
+    allow: 'Bildirimleri aç',
+    blocked: 'Telefon bildirimleri kapalı, yalnızca burada görünür. Ayarlardan açabilirsiniz.',
+    notConfigured: 'Bu sunucuda telefon bildirimleri kurulu değil, yalnızca burada görünür.',
+    storeUnavailable: 'Bu bildirimin ait olduğu mağazaya artık erişiminiz yok.',
+    storeSelected: 'Mağaza değişti: {{storeName}}',
+    offlineTarget: 'İnternet bağlantısı yok. Son işlemler bağlantı gelince görünecek.',
+    channelName: 'Mağaza hareketleri',
+  },
+});
