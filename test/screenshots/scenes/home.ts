@@ -25,3 +25,15 @@ export async function captureStaffHome({ staff, openPhone }: SceneContext) {
   const { t, captureScreen } = await openPhone(staff);
   await captureScreen('home-staff', t('home.recentStock'));
 }
+
+export async function captureAllStores({ owner, openPhone }: SceneContext) {
+  const { t, captureScreen, pressControl, pressRow, scrollDown } = await openPhone(owner);
+  await pressRow('İletişim');
+  await captureScreen('home-store-switcher', t('stores.all'));
+  await pressRow(t('stores.all'));
+  await captureScreen('home-all-stores', 'Bursa');
+  await scrollDown();
+  await captureScreen('home-all-stores-end', t('home.netCashByStore'));
+  await pressControl(t('home.sell'));
+  await captureScreen('home-all-stores-action', t('home.chooseStore', { action: t('home.sell') }));
+}

@@ -23,7 +23,11 @@ export interface SessionState {
 export interface Preferences {
   theme: ThemePreference;
   language: Language | 'system';
+  /** What this phone last read from or wrote to the user's account. */
+  syncedPreferences: { userId: string; theme: ThemePreference; language: Language } | null;
   selectedStoreId: string | null;
+  /** Whether Home sums the owned stores. Every other screen shows the selected store. */
+  showsAllStores: boolean;
 }
 
 export interface AppStores {
@@ -52,7 +56,9 @@ export function createAppStores({ secureStorage, preferenceStorage }: Services):
     preferences: createPersistedStore<Preferences>(preferenceStorage, 'preferences', {
       theme: 'system',
       language: 'system',
+      syncedPreferences: null,
       selectedStoreId: null,
+      showsAllStores: false,
     }),
   };
 }

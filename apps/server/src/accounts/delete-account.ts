@@ -71,6 +71,11 @@ async function eraseAddress(
     .set({ inviteEmail: anonymousEmail })
     .where('userId', '=', userId)
     .execute();
+  await transaction
+    .updateTable('invitationMail')
+    .set({ recipient: anonymousEmail })
+    .where('recipient', '=', email)
+    .execute();
   await transaction.deleteFrom('signInCode').where('email', '=', email).execute();
 }
 

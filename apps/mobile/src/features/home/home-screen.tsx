@@ -1,47 +1,68 @@
+import type { Period } from '@phone-shop/domain';
 import type { ReactNode } from 'react';
-import { useHasPermission, useLocalQuery, useRefresh } from '../../data';
+import { useCurrentStore, useHasPermission, useLocalQuery, useRefresh } from '../../data';
 import { ErrorState } from '../../feedback';
 import { ScrollBody, TabScreen } from '../../ui';
+import { InvitationNotice } from '../employees/invitation-notice';
 import { NotificationBell } from '../notifications/notification-bell';
 import { PeriodSelector } from '../periods/period-selector';
 import { usePeriod } from '../periods/use-period';
+import { PreferenceSync } from '../settings/preference-sync';
+import { useShowsAllStores } from '../stores/store-selection';
 import { StoreSwitcher } from '../stores/store-switcher';
 import { SyncBanner } from '../sync/sync-banner';
+import { AllStoresDashboard } from './all-stores-dashboard';
 import { FirstDeviceCard } from './first-device-card';
 import { QuickActions } from './quick-actions';
 import { RecentCash, RecentStock } from './recent-activity';
 import { SummaryCards } from './summary-cards';
 
-function PeriodSummary(): ReactNode {
+function StoreSummary({ period }: { period: Period }): ReactNode {
+  const summary = useLocalQuery('dashboard.summary', { period }, { keepsPreviousData: true });
+  if (summary.error) {
+    return <ErrorState error={summary.error} onRetry={summary.refetch} />;
+  }
+  return <SummaryCards period={period} summary={summary.data} />;
+}
+
+function Dashboard(): ReactNode {
+  const storeId = useCurrentStore().id;
+  const canViewFinance = useHasPermission('viewFinance');
+  const showsAllStores = useShowsAllStores();
   const selection = usePeriod('month');
-  const summary = useLocalQuery(
-    'dashboard.summary',
-    { period: selection.period },
-    { keepsPreviousData: true },
-  );
+
+  if (showsAllStores) {
+    return (
+      <>
+        <PeriodSelector selection={selection} />
+        <AllStoresDashboard period={selection.period} />
+      </>
+    );
+  }
   return (
     <>
-      <PeriodSelector selection={selection} />
-      {summary.error ? (
-        <ErrorState error={summary.error} onRetry={summary.refetch} />
-      ) : (
-        <SummaryCards period={selection.period} summary={summary.data} />
+      <FirstDeviceCard />
+      {canViewFinance && (
+        <>
+          <PeriodSelector selection={selection} />
+          <StoreSummary key={storeId} period={selection.period} />
+        </>
       )}
+      <QuickActions />
+      {canViewFinance ? <RecentCash /> : <RecentStock />}
     </>
   );
 }
 
 export function HomeScreen(): ReactNode {
-  const canViewFinance = useHasPermission('viewFinance');
   const refresh = useRefresh();
   return (
     <TabScreen title={<StoreSwitcher />} headerAction={<NotificationBell />}>
+      <PreferenceSync />
       <ScrollBody onRefresh={refresh}>
         <SyncBanner />
-        <FirstDeviceCard />
-        {canViewFinance && <PeriodSummary />}
-        <QuickActions />
-        {canViewFinance ? <RecentCash /> : <RecentStock />}
+        <InvitationNotice />
+        <Dashboard />
       </ScrollBody>
     </TabScreen>
   );

@@ -1,33 +1,73 @@
 import { router } from 'expo-router';
-import HistoryIcon from 'lucide-react-native/icons/history';
+import GlobeIcon from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount, useHasPermission } from '../../data';
-import { Avatar, Button, IconCircle, ListRow, RowGroup, ScrollBody, TabScreen } from '../../ui';
-import { useSignOut } from '../auth/use-sign-out';
+import { useAccount, useRefresh } from '../../data';
+import {
+  Avatar,
+  Badge,
+  Card,
+  Column,
+  IconCircle,
+  ListRow,
+  Row,
+  RowGroup,
+  ScrollBody,
+  TabScreen,
+  Text,
+} from '../../ui';
+import { InvitationNotice } from '../employees/invitation-notice';
 import { SyncBanner } from '../sync/sync-banner';
+import { AccountGroup, AppGroup, DataGroup, StoreGroup } from './more-groups';
+import { ShortcutGrid } from './shortcut-grid';
+
+function ShowcaseCard(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card accessible aria-disabled>
+      <Row gap="md">
+        <IconCircle icon={GlobeIcon} />
+        <Column isFlexible gap="xs">
+          <Row gap="sm" canWrap>
+            <Text variant="bodyStrong" color="textMuted">
+              {t('settings.showcase')}
+            </Text>
+            <Badge label={t('settings.comingSoon')} />
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {t('settings.showcaseMessage')}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const isOwner = useHasPermission('owner');
-  const signOut = useSignOut();
+  const refresh = useRefresh();
   return (
     <TabScreen title={t('common.tabs.more')}>
-      <ScrollBody>
+      <ScrollBody onRefresh={refresh}>
         <SyncBanner />
+        <InvitationNotice />
         <RowGroup>
-          <ListRow leading={<Avatar name={user.name} />} title={user.name} subtitle={user.email} />
-          {isOwner && (
-            <ListRow
-              leading={<IconCircle icon={HistoryIcon} tone="accent" />}
-              title={t('audit.title')}
-              hasChevron
-              onPress={() => router.navigate('/audit-log')}
-            />
-          )}
+          <ListRow
+            leading={<Avatar name={user.name} />}
+            title={user.name}
+            subtitle={user.email}
+            accessibilityHint={t('settings.profile')}
+            hasChevron
+            onPress={() => router.navigate('/profile')}
+          />
         </RowGroup>
-        <Button variant="secondary" label={t('auth.signOut')} onPress={signOut} />
+        <ShortcutGrid />
+        <StoreGroup />
+        <ShowcaseCard />
+        <DataGroup />
+        <AppGroup />
+        <AccountGroup />
       </ScrollBody>
     </TabScreen>
   );

@@ -13,12 +13,13 @@ import {
   FormTextField,
   requireText,
   toNullableText,
+  useAppForm,
   type AppForm,
 } from '../../forms';
 
 const TAX_NUMBER_LENGTH = 10;
 
-export const storeFormSchema = object({
+const storeFormSchema = object({
   name: requireText(createTextFieldSchema(MAX_NAME_LENGTH)),
   phone: requireText(createTextFieldSchema(MAX_SHORT_TEXT_LENGTH)),
   city: requireText(createTextFieldSchema(MAX_SHORT_TEXT_LENGTH)),
@@ -34,6 +35,22 @@ export function toStoreFields({ name, phone, city, taxNumber }: StoreFormValues)
     city: city.trim(),
     taxNumber: toNullableText(taxNumber),
   };
+}
+
+export function useStoreForm(
+  initialStore: StoreFields | null,
+  onSubmit: (values: StoreFormValues) => Promise<void>,
+): AppForm<StoreFormValues> {
+  return useAppForm({
+    schema: storeFormSchema,
+    defaultValues: {
+      name: initialStore?.name ?? '',
+      city: initialStore?.city ?? '',
+      phone: initialStore ? formatPhoneNumber(initialStore.phone) : '',
+      taxNumber: initialStore?.taxNumber ?? '',
+    },
+    onSubmit,
+  });
 }
 
 export function StoreFormFields({ form }: { form: AppForm<StoreFormValues> }): ReactNode {

@@ -1,4 +1,7 @@
+import { router } from 'expo-router';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
+import LayersIcon from 'lucide-react-native/icons/layers';
+import PlusIcon from 'lucide-react-native/icons/plus';
 import StoreIcon from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,24 +9,50 @@ import { useAccount, useCurrentStore } from '../../data';
 import { useFormat } from '../../i18n';
 import { usePreference } from '../../state/app-stores';
 import { useToday } from '../../state/use-today';
-import { Icon, MenuSheet, Row, sizes, Text, Touchable } from '../../ui';
+import { Icon, MenuSheet, Row, sizes, Text, Touchable, type MenuItem } from '../../ui';
+import { useOwnedStores, useSelectStore, useShowsAllStores } from './store-selection';
+
+function useSwitcherItems(): MenuItem[] {
+  const { t } = useTranslation();
+  const { stores } = useAccount();
+  const currentStore = useCurrentStore();
+  const ownedStoreCount = useOwnedStores().length;
+  const showsAllStores = useShowsAllStores();
+  const [, setShowsAllStores] = usePreference('showsAllStores');
+  const selectStore = useSelectStore();
+
+  const items: MenuItem[] = stores.map((store) => ({
+    label: store.name,
+    description: store.city,
+    icon: StoreIcon,
+    isSelected: !showsAllStores && store.id === currentStore.id,
+    onSelect: () => selectStore(store.id),
+  }));
+  if (ownedStoreCount > 1) {
+    items.push({
+      label: t('stores.all'),
+      description: t('stores.allDescription', { storeCount: ownedStoreCount }),
+      icon: LayersIcon,
+      isSelected: showsAllStores,
+      onSelect: () => setShowsAllStores(true),
+    });
+  }
+  items.push({
+    label: t('stores.add'),
+    icon: PlusIcon,
+    onSelect: () => router.navigate('/stores/new'),
+  });
+  return items;
+}
 
 export function StoreSwitcher(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const today = useToday();
-  const { stores } = useAccount();
   const currentStore = useCurrentStore();
-  const [, selectStore] = usePreference('selectedStoreId');
+  const showsAllStores = useShowsAllStores();
+  const items = useSwitcherItems();
   const [isOpen, setIsOpen] = useState(false);
-
-  const items = stores.map((store) => ({
-    label: store.name,
-    description: store.city,
-    icon: StoreIcon,
-    isSelected: store.id === currentStore.id,
-    onSelect: () => selectStore(store.id),
-  }));
 
   return (
     <>
@@ -37,7 +66,7 @@ export function StoreSwitcher(): ReactNode {
         </Text>
         <Row gap="xs">
           <Text variant="title" numberOfLines={1} style={{ flexShrink: 1 }}>
-            {currentStore.name}
+            {showsAllStores ? t('stores.all') : currentStore.name}
           </Text>
           <Icon icon={ChevronDownIcon} size={20} color="textMuted" />
         </Row>

@@ -19,6 +19,9 @@ export const home = defineMessages({
     recentStock: 'New in stock',
     emptyTitle: 'Start with one device',
     emptyMessage: 'Scan or type its IMEI. Stock and cash follow by themselves.',
+    netCashByStore: 'Net cash by store',
+    chooseStore: '{{action}}: in which store?',
+    storesMissing: "These totals leave out a store that hasn't downloaded to this phone yet.",
   },
   tr: {
     datePattern: 'D MMMM dddd',
@@ -38,5 +41,8 @@ export const home = defineMessages({
     recentStock: 'Stoğa yeni girenler',
     emptyTitle: 'İlk cihazla başlayın',
     emptyMessage: 'IMEI numarasını okutun veya yazın. Stok ve kasa kendiliğinden işlenir.',
+    netCashByStore: 'Mağazalara göre net kasa',
+    chooseStore: '{{action}}: hangi mağazada?',
+    storesMissing: 'Bu telefona henüz inmemiş mağazalar toplamlara dahil değil.',
   },
 });

@@ -1,0 +1,57 @@
+import { MAX_NAME_LENGTH } from '@phone-shop/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { useAccount, useConnection } from '../../data';
+import {
+  createTextFieldSchema,
+  FormTextField,
+  requireText,
+  useAppForm,
+  useDiscardGuard,
+} from '../../forms';
+import { Avatar, Screen, ScrollBody, useShowToast } from '../../ui';
+import { IdentityHeader } from './identity-header';
+import { OnlineSubmitButton } from './online-actions';
+
+const schema = object({ name: requireText(createTextFieldSchema(MAX_NAME_LENGTH)) });
+
+export function ProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { api } = useConnection();
+  const { user } = useAccount();
+  const showToast = useShowToast();
+  const form = useAppForm({
+    schema,
+    defaultValues: { name: user.name },
+    async onSubmit({ name }) {
+      await api.account.rename.mutate({ name: name.trim() });
+      showToast({ message: t('common.saved') });
+      router.back();
+    },
+  });
+  useDiscardGuard(form);
+
+  return (
+    <Screen title={t('settings.profile')}>
+      <ScrollBody footer={<OnlineSubmitButton form={form} label={t('common.saveChanges')} />}>
+        <IdentityHeader
+          image={<Avatar name={user.name} size={72} />}
+          title={user.name}
+          subtitle={user.email}
+        />
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('settings.yourName')}
+          hint={t('settings.nameHint')}
+          autoCapitalize="words"
+          autoComplete="name"
+          returnKeyType="done"
+          onSubmitEditing={() => void form.submitForm()}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
