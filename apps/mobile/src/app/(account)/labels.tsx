@@ -1,0 +1,1 @@
+export { LabelBatchScreen as default } from '../../features/labels/label-batch-screen';
