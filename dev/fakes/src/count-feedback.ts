@@ -1,10 +1,27 @@
 import type { CountFeedbackServices } from '@phone-shop/mobile/services';
 import type { FakeDependencies } from './platform';
 
-export interface FakeCountFeedbackServices extends CountFeedbackServices {}
+export interface FakeCountFeedbackServices extends CountFeedbackServices {
+  fakeCountFeedback: { isSessionActive: boolean; playedSounds: string[] };
+}
 
 export function createFakeCountFeedbackServices(
   _dependencies: FakeDependencies,
 ): FakeCountFeedbackServices {
-  return {};
+  const fakeCountFeedback: FakeCountFeedbackServices['fakeCountFeedback'] = {
+    isSessionActive: false,
+    playedSounds: [],
+  };
+  return {
+    fakeCountFeedback,
+    countFeedback: {
+      startSession() {
+        fakeCountFeedback.isSessionActive = true;
+        return () => {
+          fakeCountFeedback.isSessionActive = false;
+        };
+      },
+      playSound: (result) => void fakeCountFeedback.playedSounds.push(result),
+    },
+  };
 }

@@ -1,5 +1,10 @@
 import type { PullPage, RowIds, SyncedTableName, TableRows } from '@phone-shop/domain';
 import { sql, type Expression } from 'kysely';
+import {
+  hasQueuedMutationExceptScans,
+  reconcileQueuedScans,
+  selectQueuedScanIds,
+} from './queued-scans';
 import { hasQueuedMutation } from './replica/outbox';
 import { eraseStoreRows } from './replica/store-state';
 import type { ReplicaDatabase } from './replica/tables';
@@ -29,7 +34,7 @@ interface JsonRows {
 }
 
 /** Upserts a JSON array of rows in one statement, skipping what only a newer server knows. */
-export async function upsertJsonRows(
+async function upsertJsonRows(
   context: SyncContext,
   database: ReplicaDatabase,
   { tableName, columns, rowsJson }: JsonRows,
@@ -99,11 +104,15 @@ async function writePull(
       .deleteFrom(tableName)
       .where('storeId', '=', storeId)
       .where('version', 'is', null)
+      .where('id', 'not in', selectQueuedScanIds(transaction, storeId))
       .execute();
   }
 
   await stageRows(transaction, storeId, lastPage.tables);
   const pulledTableNames = await moveStagedRows(context, transaction, storeId);
+  if (pulledTableNames.includes('countScan') || pulledTableNames.includes('alias')) {
+    await reconcileQueuedScans(transaction, storeId);
+  }
   await transaction
     .replaceInto('storeState')
     .values({
@@ -118,12 +127,15 @@ async function writePull(
 
 /**
  * Replaces the pending rows with the server's rows and stores the cursor, in one transaction.
- * Returns false, having written nothing, if a mutation was queued since the push.
+ * Returns false, having written nothing, if a mutation was queued since the push. Count scans block
+ * only a reload, so a phone sees the other phones' progress while it keeps scanning.
  */
 export async function applyPull(context: SyncContext, pull: CompletePull): Promise<boolean> {
   const { storeId, isReload } = pull;
   const tableNames = await context.database.transaction().execute(async (transaction) => {
-    const isBlocked = await hasQueuedMutation(transaction, storeId);
+    const isBlocked = isReload
+      ? await hasQueuedMutation(transaction, storeId)
+      : await hasQueuedMutationExceptScans(transaction, storeId);
     return isBlocked ? null : writePull(context, transaction, pull);
   });
   if (!tableNames) {

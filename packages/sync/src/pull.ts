@@ -1,7 +1,7 @@
 import { MAX_PENDING_ROW_COUNT, type PullPage, type RowIds } from '@phone-shop/domain';
 import { sql } from 'kysely';
 import { applyPull, stageRows } from './apply-pull';
-import { requeueAfterRestore } from './replica/outbox';
+import { hasQueuedMutation, requeueAfterRestore } from './replica/outbox';
 import { findStoreState } from './replica/store-state';
 import type { SyncContext } from './sync-context';
 
@@ -88,5 +88,5 @@ export async function pullNextPage(context: SyncContext, storeId: string): Promi
   if (isApplied) {
     context.partialPulls.delete(storeId);
   }
-  return isApplied;
+  return isApplied && !(await hasQueuedMutation(context.database, storeId));
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import CameraOffIcon from 'lucide-react-native/icons/camera-off';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useServices, type ScannerViewProps } from '../../services';
 import { useIsAppActive } from '../../state/use-is-app-active';
 import { EmptyState } from '../../ui';
@@ -29,17 +30,23 @@ export const CameraPreview = memo(function CameraPreview({
     return null;
   }
   if (status !== 'granted') {
-    return <CameraPermissionPrompt status={status} onRequest={requestPermission} />;
+    return (
+      <ScrollView contentContainerStyle={styles.message}>
+        <CameraPermissionPrompt status={status} onRequest={requestPermission} />
+      </ScrollView>
+    );
   }
   if (hasFailed) {
     return (
-      <EmptyState
-        icon={CameraOffIcon}
-        tone="danger"
-        title={t('scanner.failedTitle')}
-        message={t('scanner.failedMessage')}
-        action={{ label: t('common.retry'), onPress: () => setHasFailed(false) }}
-      />
+      <ScrollView contentContainerStyle={styles.message}>
+        <EmptyState
+          icon={CameraOffIcon}
+          tone="danger"
+          title={t('scanner.failedTitle')}
+          message={t('scanner.failedMessage')}
+          action={{ label: t('common.retry'), onPress: () => setHasFailed(false) }}
+        />
+      </ScrollView>
     );
   }
   return (
@@ -49,3 +56,5 @@ export const CameraPreview = memo(function CameraPreview({
     </>
   );
 });
+
+const styles = StyleSheet.create({ message: { flexGrow: 1 } });

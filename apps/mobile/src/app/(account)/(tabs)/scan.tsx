@@ -1,1 +1,1 @@
-export { DevicesScreen as default } from '../../../features/devices/devices-screen';
+export { ScanScreen as default } from '../../../features/counts/scan-screen';

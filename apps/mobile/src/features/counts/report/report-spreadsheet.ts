@@ -1,0 +1,69 @@
+import {
+  toIstanbulTime,
+  type CountReport,
+  type ReportRow,
+  type ReportSection,
+  type Timestamp,
+} from '@phone-shop/domain';
+import { t } from 'i18next';
+// The library's other entry points need Web Workers or Node streams.
+import writeXlsxFile, { type Cell } from 'write-excel-file/universal-single-thread';
+import { EXPORT_SECTIONS, formatRowDevice, getRowIdentifier } from './export-rows';
+
+const COLUMNS = [
+  { name: 'result', width: 18 },
+  { name: 'device', width: 40 },
+  { name: 'identifierOrCode', width: 24 },
+  { name: 'listPrice', width: 16 },
+  { name: 'scannedAt', width: 18 },
+  { name: 'duplicateCount', width: 12 },
+] as const;
+
+/** The text format keeps an IMEI from becoming a number, and `=…` a formula, even when edited. */
+function createTextCell(text: string | null): Cell {
+  return text === null ? null : { type: String, value: text, format: '@' };
+}
+
+function createMoneyCell(amountKurus: number | null): Cell {
+  return amountKurus === null
+    ? null
+    : { type: Number, value: amountKurus / 100, format: '[$₺-41F]#,##0.00' };
+}
+
+/** A spreadsheet date has no time zone, and the library writes the UTC fields of a `Date`. */
+function createTimeCell(timestamp: Timestamp | null): Cell {
+  if (timestamp === null) {
+    return null;
+  }
+  const localTime = toIstanbulTime(timestamp).format('YYYY-MM-DDTHH:mm:ss');
+  return { type: Date, value: new Date(`${localTime}Z`), format: 'dd.mm.yyyy hh:mm' };
+}
+
+function createCells(section: ReportSection, row: ReportRow): Cell[] {
+  return [
+    createTextCell(t(`counts.sections.${section}`)),
+    createTextCell(formatRowDevice(row)),
+    createTextCell(getRowIdentifier(row)),
+    createMoneyCell(row.listPriceKurus),
+    createTimeCell(row.scannedAt),
+    { type: Number, value: row.duplicateCount },
+  ];
+}
+
+export async function createReportSpreadsheet({
+  sections,
+}: Pick<CountReport, 'sections'>): Promise<Uint8Array> {
+  const header = COLUMNS.map(({ name }): Cell => ({
+    value: t(`counts.export.${name}`),
+    fontWeight: 'bold',
+  }));
+  const rows = EXPORT_SECTIONS.flatMap((section) =>
+    sections[section].map((row) => createCells(section, row)),
+  );
+  const file = writeXlsxFile([header, ...rows], {
+    sheet: t('counts.reportTitle'),
+    columns: COLUMNS.map(({ width }) => ({ width })),
+    stickyRowsCount: 1,
+  });
+  return new Uint8Array(await file.toArrayBuffer());
+}

@@ -1,0 +1,43 @@
+import { boolean, object } from 'yup';
+import { insertAlias } from '../aliases/aliases';
+import { DomainError } from '../errors';
+import { getCreationColumns } from '../operations/context';
+import { defineMutation } from '../operations/define-operation';
+import { idSchema } from '../operations/schemas';
+import { selectCounts } from './count-records';
+import { ACTIVE_COUNT_STATUSES } from './tables';
+
+export const startCount = defineMutation({
+  permission: 'manageCounts',
+  input: object({
+    countId: idSchema.required(),
+    // Set by phones, which cannot know offline whether another phone has started a count.
+    canMerge: boolean(),
+  }).exact(),
+
+  async applyMutation(context, { countId, canMerge }) {
+    const activeCount = await selectCounts(context)
+      .select('id')
+      .where('status', 'in', ACTIVE_COUNT_STATUSES)
+      .executeTakeFirst();
+    if (activeCount && !canMerge) {
+      throw new DomainError('COUNT_ALREADY_ACTIVE', `countId=${activeCount.id} is active`);
+    }
+    if (activeCount) {
+      await insertAlias(context, { id: countId, targetId: activeCount.id, labelCode: null });
+      return { countId: activeCount.id };
+    }
+
+    await context.database
+      .insertInto('stockCount')
+      .values({
+        ...getCreationColumns(context),
+        id: countId,
+        status: 'open',
+        notCountedCount: 0,
+        notCountedValueKurus: 0,
+      })
+      .execute();
+    return { countId };
+  },
+});
