@@ -12,6 +12,10 @@ export interface ServerConfig {
   /** The number of reverse proxies whose `X-Forwarded-For` entries are trusted. */
   trustedProxyCount: number;
   maxRequestsPerMinute: number;
+  smsSenderName: string;
+  /** The number of SMS messages that all stores of one owner may send on one day in Istanbul. */
+  smsDailyQuota: number;
+  smsTimeoutMs: number;
 }
 
 const environmentSchema = object({
@@ -27,6 +31,9 @@ const environmentSchema = object({
   APP_SECRET: string().min(32).required(),
   TRUSTED_PROXY_COUNT: number().integer().min(0).default(0),
   MAX_REQUESTS_PER_MINUTE: number().integer().positive().default(6000),
+  SMS_SENDER_NAME: string().default('PhoneShop'),
+  SMS_DAILY_QUOTA: number().integer().min(0).default(100),
+  SMS_TIMEOUT_MS: number().integer().positive().max(30_000).default(10_000),
 });
 
 export function readServerConfig(environment: Environment): ServerConfig {
@@ -39,5 +46,8 @@ export function readServerConfig(environment: Environment): ServerConfig {
     secret: variables.APP_SECRET,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     maxRequestsPerMinute: variables.MAX_REQUESTS_PER_MINUTE,
+    smsSenderName: variables.SMS_SENDER_NAME,
+    smsDailyQuota: variables.SMS_DAILY_QUOTA,
+    smsTimeoutMs: variables.SMS_TIMEOUT_MS,
   };
 }

@@ -6,7 +6,7 @@ import { selectVisibleNationalId } from './visibility';
 export type Customer = Pick<
   CustomerRow,
   'id' | 'version' | 'fullName' | 'phone' | 'nationalId' | 'maskedNationalId' | 'note' | 'createdAt'
->;
+> & { isErased: boolean };
 
 export async function getCustomerOrThrow(
   context: QueryContext,
@@ -16,6 +16,7 @@ export async function getCustomerOrThrow(
     .selectFrom('customer')
     .select(['id', 'version', 'fullName', 'phone', 'maskedNationalId', 'note', 'createdAt'])
     .select(selectVisibleNationalId(context.membership).as('nationalId'))
+    .select((builder) => builder('searchText', '=', '').$castTo<boolean>().as('isErased'))
     .where('storeId', '=', context.storeId)
     .where('id', '=', customerId)
     .where('deletedAt', 'is', null)

@@ -16,6 +16,7 @@ export const listCustomers = defineQuery({
       .select(['id', 'version', 'fullName', 'phone', 'createdAt'])
       .where('storeId', '=', context.storeId)
       .where('deletedAt', 'is', null)
+      .where('searchText', '<>', '')
       .where((builder) =>
         builder.and(words.map((word) => buildContainsCondition('searchText', word))),
       );

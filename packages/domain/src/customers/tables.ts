@@ -8,6 +8,7 @@ export interface CustomerRow extends SyncedRow {
   nationalId: string | null;
   maskedNationalId: string | null;
   note: string | null;
+  /** Normalized name and phone digits. Empty once the personal data is erased. */
   searchText: string;
   createdBy: string;
   createdAt: Timestamp;

@@ -1,3 +1,10 @@
-export const smsConfirmationQueries = {};
+import { getSmsConfirmation } from './get-sms-confirmation';
+import { skipSmsConfirmation } from './skip-sms-confirmation';
 
-export const smsConfirmationMutations = {};
+export const smsConfirmationQueries = {
+  'smsConfirmations.get': getSmsConfirmation,
+};
+
+export const smsConfirmationMutations = {
+  'smsConfirmations.skip': skipSmsConfirmation,
+};

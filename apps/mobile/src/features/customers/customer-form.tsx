@@ -5,6 +5,7 @@ import {
   MAX_SHORT_TEXT_LENGTH,
   type MutationInput,
 } from '@phone-shop/domain';
+import LockIcon from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, type InferType } from 'yup';
@@ -17,6 +18,7 @@ import {
   toNullableText,
   type AppForm,
 } from '../../forms';
+import { Icon, TextField } from '../../ui';
 
 export const customerFormSchema = object({
   fullName: requireText(createTextFieldSchema(MAX_NAME_LENGTH)),
@@ -41,7 +43,18 @@ export function toCustomerFields({
   };
 }
 
-export function CustomerFormFields({ form }: { form: AppForm<CustomerFormValues> }): ReactNode {
+interface CustomerFormFieldsProps {
+  form: AppForm<CustomerFormValues>;
+  duplicateSuggestion?: ReactNode;
+  /** Shown read-only in place of the ID number field, if the member may not see the number. */
+  maskedNationalId?: string | null;
+}
+
+export function CustomerFormFields({
+  form,
+  duplicateSuggestion,
+  maskedNationalId,
+}: CustomerFormFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { control, setFocus } = form;
 
@@ -71,14 +84,25 @@ export function CustomerFormFields({ form }: { form: AppForm<CustomerFormValues>
         inputMode="tel"
         formatText={formatPhoneNumber}
       />
-      <FormTextField
-        control={control}
-        name="nationalId"
-        label={t('customers.nationalId')}
-        placeholder={t('common.optional')}
-        autoCapitalize="characters"
-        getWarning={getNationalIdWarning}
-      />
+      {duplicateSuggestion}
+      {maskedNationalId ? (
+        <TextField
+          label={t('customers.nationalId')}
+          value={maskedNationalId}
+          hint={t('customers.nationalIdLocked')}
+          trailing={<Icon icon={LockIcon} size={18} color="textMuted" />}
+          readOnly
+        />
+      ) : (
+        <FormTextField
+          control={control}
+          name="nationalId"
+          label={t('customers.nationalId')}
+          placeholder={t('common.optional')}
+          autoCapitalize="characters"
+          getWarning={getNationalIdWarning}
+        />
+      )}
       <FormNoteField control={control} name="note" />
     </>
   );

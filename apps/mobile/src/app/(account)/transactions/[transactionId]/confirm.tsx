@@ -1,0 +1,1 @@
+export { SmsConfirmationScreen as default } from '../../../../features/sms/sms-confirmation-screen';

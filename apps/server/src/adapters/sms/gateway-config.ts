@@ -1,0 +1,6 @@
+export interface GatewayConfig {
+  /** Without a trailing slash. */
+  baseUrl: string;
+  username: string;
+  password: string;
+}
