@@ -49,6 +49,7 @@ export async function createInMemoryBackend() {
   const replica = await openReplica(await createSqlJsDriver().openDatabase('backend'));
   const database = replica.$pickTables<SyncedTableName>();
   return {
+    database,
     createStore(): TestStore {
       const storeId = randomUUID();
       return {

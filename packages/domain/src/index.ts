@@ -34,3 +34,4 @@ export * from './counts';
 export * from './accessories';
 export * from './suggestions';
 export * from './registry-checks';
+export * from './sales';

@@ -7,6 +7,7 @@ import type { CustomerRow } from './customers/tables';
 import type { DeviceRow } from './devices/tables';
 import type { DocumentTables } from './documents/tables';
 import type { MemberProfileRow } from './memberships/tables';
+import type { ReceivableRow } from './receivables/tables';
 import type { RejectedMutationRow } from './rejected-mutations/tables';
 import type { SmsConfirmationTables } from './sms-confirmations/tables';
 import type { DeviceTransactionRow } from './transactions/tables';
@@ -21,6 +22,7 @@ export interface StoreTables
   device: DeviceRow;
   deviceTransaction: DeviceTransactionRow;
   memberProfile: MemberProfileRow;
+  receivable: ReceivableRow;
   rejectedMutation: RejectedMutationRow;
 }
 

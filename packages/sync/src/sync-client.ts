@@ -112,11 +112,16 @@ export class SyncClient {
     return this.executor.isQueryAffected(name, change);
   }
 
+  /** Resolves once the server has processed every mutation queued for the store. */
+  waitForStoreSync(storeId: string): Promise<void> {
+    return withTimeout(this.loop.syncStore(storeId), ACKNOWLEDGEMENT_TIMEOUT_MS);
+  }
+
   /** Resolves once the server has applied the mutation. Rejects with its error code otherwise. */
   async waitForAcknowledgement(mutationId: string): Promise<void> {
     const entryQuery = this.database.selectFrom('outbox').selectAll().where('id', '=', mutationId);
     const { storeId } = await entryQuery.executeTakeFirstOrThrow();
-    await withTimeout(this.loop.syncStore(storeId), ACKNOWLEDGEMENT_TIMEOUT_MS);
+    await this.waitForStoreSync(storeId);
 
     const { status, errorCode } = await entryQuery.executeTakeFirstOrThrow();
     if (status !== 'acknowledged') {

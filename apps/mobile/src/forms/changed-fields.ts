@@ -4,7 +4,7 @@ export function getChangedFields<Fields extends object>(
   edited: Fields,
 ): Partial<Fields> {
   const changedEntries = Object.entries(edited).filter(
-    ([name, value]) => value !== initial[name as keyof Fields],
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(initial[name as keyof Fields]),
   );
   return Object.fromEntries(changedEntries) as Partial<Fields>;
 }

@@ -1,6 +1,7 @@
 import {
   createTextSchema,
   emailSchema,
+  formatAmount,
   formatMoney,
   MAX_PRICE_KURUS,
   normalizeEmail,
@@ -39,10 +40,13 @@ export function createTextFieldSchema(maxLength: number): TextSchema {
   );
 }
 
-export const moneyFieldSchema = createRuleSchema(
+/** Also accepts zero. */
+export const amountFieldSchema = createRuleSchema(
   () => t('validation.moneyFormat'),
   (text) => parseMoney(text) !== null,
-).test(
+);
+
+export const moneyFieldSchema = amountFieldSchema.test(
   'range',
   () => t('validation.moneyRange', { maximum: formatMoney(MAX_PRICE_KURUS, getLanguage()) }),
   (text) => priceSchema.isValidSync(parseMoney(text) ?? undefined),
@@ -77,4 +81,9 @@ export function toNullableText(text: string): string | null {
 /** Returns 0 for an empty or malformed amount. */
 export function toKurus(text: string): number {
   return parseMoney(text) ?? 0;
+}
+
+/** Returns the text of a money field. An absent amount gives an empty field. */
+export function toAmountText(amountKurus: number | null | undefined): string {
+  return amountKurus ? formatAmount(amountKurus, getLanguage()) : '';
 }

@@ -6,6 +6,7 @@ import { notificationRouter } from '../notifications/router';
 import { smsConfirmationRouter } from '../sms-confirmations/router';
 import { storeRouter } from '../stores/router';
 import { syncRouter } from '../sync/router';
+import { transferRouter } from '../transfers/router';
 import { createRouter } from './trpc';
 
 /** The operations that run only on the server. */
@@ -16,6 +17,7 @@ export const serverRouter = createRouter({
   memberships: membershipRouter,
   notifications: notificationRouter,
   smsConfirmations: smsConfirmationRouter,
+  devices: transferRouter,
   stores: storeRouter,
   sync: syncRouter,
 });

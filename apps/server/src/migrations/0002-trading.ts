@@ -135,6 +135,9 @@ export const tradingSql = `
     "customerId" uuid,
     "purchaseId" uuid,
     "saleId" uuid,
+    "relatedStoreId" uuid,
+    "relatedDeviceId" uuid,
+    "writeOffReason" text check ("writeOffReason" in ('lost', 'stolen', 'scrapped')),
     note text,
     "businessDate" date not null,
     "createdBy" uuid not null,
@@ -150,6 +153,8 @@ export const tradingSql = `
     check ((kind in ('purchase', 'opening_stock', 'transfer_in')) = ("purchaseId" is null))
   );
   create index on "deviceTransaction" ("storeId", version, id);
+  create unique index on "deviceTransaction" ("saleId", kind)
+    where "saleId" is not null and "deletedAt" is null;
   create index on "deviceTransaction" ("customerId", "createdAt", id)
     where "customerId" is not null;
   create index on "deviceTransaction" ("storeId", kind, "businessDate") include ("priceKurus")
@@ -159,6 +164,27 @@ export const tradingSql = `
     add foreign key ("storeId", "purchaseId") references "deviceTransaction" ("storeId", id)
       deferrable initially deferred,
     add foreign key ("storeId", "saleId") references "deviceTransaction" ("storeId", id);
+
+  create table receivable (
+    id uuid primary key,
+    "storeId" uuid not null references store on delete cascade,
+    version bigint not null,
+    "saleId" uuid not null unique,
+    "deviceId" uuid not null,
+    "customerId" uuid not null,
+    "amountKurus" bigint not null,
+    "collectedKurus" bigint not null check ("collectedKurus" >= 0),
+    "openKurus" bigint not null check ("openKurus" >= 0),
+    "dueDate" date,
+    "createdBy" uuid not null,
+    "createdAt" timestamptz not null,
+    foreign key ("storeId", "saleId") references "deviceTransaction" ("storeId", id),
+    foreign key ("storeId", "deviceId") references device ("storeId", id),
+    foreign key ("storeId", "customerId") references customer ("storeId", id),
+    check ("collectedKurus" + "openKurus" <= "amountKurus")
+  );
+  create index on receivable ("storeId", version, id);
+  create index on receivable ("storeId", "customerId") where "openKurus" > 0;
 
   create table "cashMovement" (
     id uuid primary key,

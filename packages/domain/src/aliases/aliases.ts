@@ -19,5 +19,11 @@ export async function insertAlias(
   await context.database
     .insertInto('alias')
     .values({ ...alias, storeId: context.storeId, version: context.version })
+    // A label comes back to the store when its device is transferred a second time.
+    .onConflict((conflict) =>
+      conflict
+        .columns(['labelCode', 'storeId'])
+        .doUpdateSet({ targetId: alias.targetId, version: context.version }),
+    )
     .execute();
 }

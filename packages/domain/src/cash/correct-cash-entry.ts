@@ -16,7 +16,7 @@ export const correctCashEntry = defineMutation({
 
   async applyMutation(context, { movementId, ...entry }) {
     const movement = await getManualEntryOrThrow(context, movementId);
-    const isRepair = entry.category === 'repair';
+    const isRepair = entry.category === 'repair' && entry.direction === 'out';
     const replacementId = deriveId(movementId, 'replacement');
 
     await updateRow(context, 'cashMovement', movementId, { reversedAt: context.occurredAt });

@@ -1,11 +1,12 @@
+import { addRepair } from './add-repair';
 import { countDevices } from './count-devices';
 import { deleteDevice } from './delete-device';
 import { getDevice } from './get-device';
 import { identifyDevice } from './identify-device';
 import { listDevices } from './list-devices';
 import { purchaseDevice } from './purchase-device';
-import { sellDevice } from './sell-device';
 import { updateDevice } from './update-device';
+import { writeOffDevice } from './write-off-device';
 
 export const deviceQueries = {
   'devices.count': countDevices,
@@ -15,8 +16,9 @@ export const deviceQueries = {
 };
 
 export const deviceMutations = {
+  'devices.addRepair': addRepair,
   'devices.delete': deleteDevice,
   'devices.purchase': purchaseDevice,
-  'devices.sell': sellDevice,
   'devices.update': updateDevice,
+  'devices.writeOff': writeOffDevice,
 };

@@ -1,9 +1,7 @@
-import { insertCashMovement } from '../cash/cash-records';
 import { paymentMethodSchema } from '../cash/cash-schemas';
 import { assertCustomerExists } from '../customers/customer-records';
 import { defineMutation } from '../operations/define-operation';
 import { idSchema } from '../operations/schemas';
-import { getPaymentId } from '../transactions/payments';
 import { purchaseSchema, recordPurchase } from './record-purchase';
 
 export const purchaseDevice = defineMutation({
@@ -16,19 +14,11 @@ export const purchaseDevice = defineMutation({
   async applyMutation(context, { customerId = null, paymentMethod = 'cash', ...purchase }) {
     await assertCustomerExists(context, customerId);
 
+    const payments = [{ paymentMethod, amountKurus: purchase.priceKurus }];
     const deviceId = await recordPurchase(context, purchase, {
       customerId,
-      paymentMethod,
       saleId: null,
-    });
-    await insertCashMovement(context, {
-      id: getPaymentId(purchase.purchaseId, 0),
-      direction: 'out',
-      category: 'device_purchase',
-      amountKurus: purchase.priceKurus,
-      paymentMethod,
-      sourceId: purchase.purchaseId,
-      deviceId,
+      payments,
     });
     return { deviceId, purchaseId: purchase.purchaseId };
   },

@@ -2,7 +2,7 @@ import { object, string, type InferType } from 'yup';
 import { DomainError } from '../errors';
 import type { MutationContext } from '../operations/context';
 import { idSchema, noteSchema, priceSchema } from '../operations/schemas';
-import type { DeviceTransactionRow } from '../transactions/tables';
+import { writePayments, type Payment } from '../transactions/payments';
 import { insertTransaction } from '../transactions/transaction-records';
 import { LABEL_CODE_PATTERN } from '../values/label-code';
 import { deviceFieldsSchema } from './device-schemas';
@@ -34,22 +34,32 @@ export function assertSellerPresent(condition: DeviceCondition, customerId: stri
   }
 }
 
-/** Puts the device in stock and inserts its purchase, without cash. Returns the device's id. */
+interface PurchaseTerms {
+  customerId: string | null;
+  /** The sale that takes the device as a trade-in. */
+  saleId: string | null;
+  payments: Payment[];
+}
+
+/** Puts the device in stock, with its purchase and payments. Returns the device's id. */
 export async function recordPurchase(
   context: MutationContext,
   purchase: Purchase,
-  terms: Pick<DeviceTransactionRow, 'customerId' | 'paymentMethod' | 'saleId'>,
+  { customerId, saleId, payments }: PurchaseTerms,
 ): Promise<string> {
-  assertSellerPresent(purchase.device.condition, terms.customerId);
+  assertSellerPresent(purchase.device.condition, customerId);
   const deviceId = await stockDevice(context, purchase);
-  await insertTransaction(context, {
-    ...terms,
+  const transaction = await insertTransaction(context, {
     id: purchase.purchaseId,
     deviceId,
     kind: 'purchase',
     priceKurus: purchase.priceKurus,
+    paymentMethod: payments[0]?.paymentMethod,
+    customerId,
+    saleId,
     note: purchase.note,
   });
+  await writePayments(context, transaction, payments);
   context.publishEvent({
     type: 'device_purchased',
     deviceId,

@@ -81,6 +81,8 @@ async function restockDevice(
     ...entry.device,
     ...getCycleColumns(context, entry),
     ...getSearchColumns({ ...device, ...entry.device }),
+    // The label of a transferred device went with it to the other store.
+    labelCode: device.status === 'transferred' ? entry.labelCode : device.labelCode,
   });
 }
 

@@ -6,8 +6,10 @@ import { customerMutations, customerQueries } from '../customers/operations';
 import { dashboardQueries } from '../dashboard/operations';
 import { deviceMutations, deviceQueries } from '../devices/operations';
 import { documentMutations, documentQueries } from '../documents/operations';
+import { receivableMutations, receivableQueries } from '../receivables/operations';
 import { registryCheckMutations } from '../registry-checks/operations';
 import { rejectionMutations, rejectionQueries } from '../rejected-mutations/operations';
+import { saleMutations } from '../sales/operations';
 import { smsConfirmationMutations, smsConfirmationQueries } from '../sms-confirmations/operations';
 import { suggestionQueries } from '../suggestions/operations';
 import { transactionMutations, transactionQueries } from '../transactions/operations';
@@ -23,6 +25,7 @@ export const queries = {
   ...customerQueries,
   ...dashboardQueries,
   ...deviceQueries,
+  ...receivableQueries,
   ...rejectionQueries,
   ...transactionQueries,
 };
@@ -36,7 +39,9 @@ export const mutations = {
   ...cashMutations,
   ...customerMutations,
   ...deviceMutations,
+  ...receivableMutations,
   ...rejectionMutations,
+  ...saleMutations,
   ...transactionMutations,
 };
 

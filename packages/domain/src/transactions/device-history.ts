@@ -16,6 +16,9 @@ type VisibleTransaction = Pick<
   | 'customerId'
   | 'purchaseId'
   | 'saleId'
+  | 'relatedStoreId'
+  | 'relatedDeviceId'
+  | 'writeOffReason'
   | 'note'
   | 'createdAt'
 > & { customerName: string | null; customerPhone: string | null; memberName: string | null };
@@ -43,6 +46,9 @@ function listVisibleTransactions(
       'customerId',
       'purchaseId',
       'saleId',
+      'relatedStoreId',
+      'relatedDeviceId',
+      'writeOffReason',
       'deviceTransaction.note',
       'deviceTransaction.createdAt',
       'customer.fullName as customerName',

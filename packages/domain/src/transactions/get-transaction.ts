@@ -3,7 +3,9 @@ import { getDeviceOrThrow } from '../devices/device-records';
 import { defineQuery } from '../operations/define-operation';
 import { requireRow } from '../operations/rows';
 import { idSchema } from '../operations/schemas';
+import { getSaleDetails } from '../sales/sale-details';
 import { getDeviceHistory } from './device-history';
+import { listPayments } from './payments';
 import { getTransactionOrThrow } from './transaction-records';
 
 export const getTransaction = defineQuery({
@@ -18,6 +20,14 @@ export const getTransaction = defineQuery({
       history.find(({ id }) => id === transactionId),
       `transactionId=${transactionId}`,
     );
-    return { ...entry, device, isLatest: history[0] === entry };
+    const [refund] = entry.kind === 'return' ? await listPayments(context, transactionId) : [];
+    return {
+      ...entry,
+      ...(await getSaleDetails(context, transactionId)),
+      device,
+      refundKurus: refund?.amountKurus ?? 0,
+      isLatest: history[0] === entry,
+      isReturned: history.some(({ kind, saleId }) => kind === 'return' && saleId === transactionId),
+    };
   },
 });

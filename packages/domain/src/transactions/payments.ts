@@ -1,13 +1,11 @@
 import { array, object } from 'yup';
 import { insertCashMovement } from '../cash/cash-records';
 import { paymentMethodSchema } from '../cash/cash-schemas';
-import { PAYMENT_METHODS, type PaymentMethod } from '../cash/tables';
-import { DomainError } from '../errors';
-import type { MutationContext } from '../operations/context';
+import { PAYMENT_METHODS, type CashMovementRow, type PaymentMethod } from '../cash/tables';
+import type { MutationContext, QueryContext } from '../operations/context';
 import { updateRow } from '../operations/rows';
 import { priceSchema } from '../operations/schemas';
 import { deriveId } from '../operations/synced-row';
-import { sumAmounts } from '../values/money';
 import type { DeviceTransactionRow } from './tables';
 
 export interface Payment {
@@ -26,14 +24,19 @@ export function getPaymentId(transactionId: string, index: number): string {
   return deriveId(transactionId, `payment/${index}`);
 }
 
-export function assertPaymentTotal(payments: Payment[], expectedKurus: number): void {
-  const totalKurus = sumAmounts(payments.map(({ amountKurus }) => amountKurus));
-  if (totalKurus !== expectedKurus) {
-    throw new DomainError(
-      'PAYMENT_TOTAL_MISMATCH',
-      `payments have totalKurus=${totalKurus}, expectedKurus=${expectedKurus}`,
-    );
-  }
+export type StoredPayment = Payment & Pick<CashMovementRow, 'id' | 'createdAt'>;
+
+/** Lists the payments of a sale, a receivable or a return, which every member may see. */
+export function listPayments(context: QueryContext, sourceId: string): Promise<StoredPayment[]> {
+  return context.database
+    .selectFrom('cashMovement')
+    .select(['id', 'paymentMethod', 'amountKurus', 'createdAt'])
+    .where('storeId', '=', context.storeId)
+    .where('sourceId', '=', sourceId)
+    .where('saleId', 'is not', null)
+    .where('reversedAt', 'is', null)
+    .orderBy('createdAt')
+    .execute();
 }
 
 function insertPayment(
@@ -75,6 +78,7 @@ export async function rewritePayments(
   const movements = await context.database
     .selectFrom('cashMovement')
     .select(['id', 'reversedAt'])
+    .where('storeId', '=', context.storeId)
     .where('sourceId', '=', transaction.id)
     .execute();
 

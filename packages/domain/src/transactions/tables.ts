@@ -5,6 +5,9 @@ import type { PlainDate, Timestamp } from '../values/period';
 export type TransactionKind =
   'purchase' | 'opening_stock' | 'transfer_in' | 'sale' | 'return' | 'transfer_out' | 'write_off';
 
+export const WRITE_OFF_REASONS = ['lost', 'stolen', 'scrapped'] as const;
+export type WriteOffReason = (typeof WRITE_OFF_REASONS)[number];
+
 export interface DeviceTransactionRow extends SyncedRow {
   deviceId: string;
   /** The position in the device's history. Phones' clocks differ, so `createdAt` cannot order it. */
@@ -13,13 +16,17 @@ export interface DeviceTransactionRow extends SyncedRow {
   /** Null if the transaction has no price, or if it is a cost that the member may not see. */
   priceKurus: number | null;
   priceEnteredBy: string;
-  /** How a purchase was paid. The payments of a sale are its cash movements. */
+  /** How a purchase or a refund was paid. The payments of a sale are its cash movements. */
   paymentMethod: PaymentMethod | null;
   customerId: string | null;
   /** The transaction that started the cycle. Null on that transaction itself. */
   purchaseId: string | null;
   /** On a return, the returned sale. On a purchase, the sale that took it as a trade-in. */
   saleId: string | null;
+  /** On a transfer, the other store and the device's record in it. */
+  relatedStoreId: string | null;
+  relatedDeviceId: string | null;
+  writeOffReason: WriteOffReason | null;
   note: string | null;
   businessDate: PlainDate;
   createdBy: string;

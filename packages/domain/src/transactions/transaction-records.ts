@@ -3,6 +3,7 @@ import type { AuditedRecord } from '../audit/record-change';
 import type { AuditRecordType } from '../audit/tables';
 import { getDeviceName } from '../devices/device-text';
 import type { DeviceRow } from '../devices/tables';
+import { DomainError } from '../errors';
 import { getCreationColumns, type MutationContext, type QueryContext } from '../operations/context';
 import { requireRow } from '../operations/rows';
 import type { StoreTables } from '../tables';
@@ -69,6 +70,31 @@ export function listDeviceTransactions(
     .where('deviceId', '=', deviceId)
     .orderBy('sequenceNumber', 'desc')
     .execute();
+}
+
+/** Returns the sale's trade-in purchase or its return. */
+export function findLinkedTransaction(
+  context: QueryContext,
+  saleId: string,
+  kind: 'purchase' | 'return',
+): Promise<DeviceTransactionRow | undefined> {
+  return selectTransactions(context)
+    .where('saleId', '=', saleId)
+    .where('kind', '=', kind)
+    .executeTakeFirst();
+}
+
+export async function assertSaleNotReturned(context: QueryContext, saleId: string): Promise<void> {
+  if (await findLinkedTransaction(context, saleId, 'return')) {
+    throw new DomainError('SALE_RETURNED', `saleId=${saleId} has a return`);
+  }
+}
+
+export function isTradeIn({
+  kind,
+  saleId,
+}: Pick<DeviceTransactionRow, 'kind' | 'saleId'>): boolean {
+  return kind === 'purchase' && saleId !== null;
 }
 
 export function toAuditedRecord(

@@ -9,51 +9,72 @@ import type { MutationContext } from '../operations/context';
 import { defineMutation } from '../operations/define-operation';
 import { updateRow } from '../operations/rows';
 import { idSchema, noteSchema, priceSchema } from '../operations/schemas';
-import { assertPaymentTotal, getPaymentId, paymentsSchema, rewritePayments } from './payments';
+import {
+  correctBuyer,
+  correctSettlement,
+  getSettlementValues,
+  settlementSchema,
+} from '../sales/correct-sale';
+import { getPaymentId } from './payments';
 import type { DeviceTransactionRow, TransactionKind } from './tables';
-import { getTransactionOrThrow, toAuditedRecord } from './transaction-records';
+import { getTransactionOrThrow, isTradeIn, toAuditedRecord } from './transaction-records';
 
 const changesSchema = object({
   priceKurus: priceSchema,
   paymentMethod: paymentMethodSchema,
-  payments: paymentsSchema,
+  settlement: settlementSchema.optional().default(undefined),
   customerId: idSchema.nullable(),
   note: noteSchema.nullable(),
 }).exact();
 
 type Changes = InferType<typeof changesSchema>;
 
-const EDITABLE_FIELDS: Record<TransactionKind, string[]> = {
+const EDITABLE_FIELDS: Record<TransactionKind, (keyof Changes)[]> = {
   purchase: ['priceKurus', 'paymentMethod', 'customerId', 'note'],
   opening_stock: ['priceKurus', 'customerId', 'note'],
   transfer_in: ['priceKurus', 'note'],
-  sale: ['priceKurus', 'payments', 'customerId', 'note'],
-  return: ['note'],
+  sale: ['settlement', 'customerId', 'note'],
+  return: ['paymentMethod', 'note'],
   transfer_out: ['note'],
   write_off: ['note'],
 };
 
-function assertEditableFields(kind: TransactionKind, changes: Changes): void {
-  const field = Object.keys(changes).find((name) => !EDITABLE_FIELDS[kind].includes(name));
+/** The value and the seller of a trade-in are corrected through its sale. */
+export function getEditableFields(
+  transaction: Pick<DeviceTransactionRow, 'kind' | 'saleId' | 'paymentMethod'>,
+): (keyof Changes)[] {
+  const fields = isTradeIn(transaction) ? (['note'] as const) : EDITABLE_FIELDS[transaction.kind];
+  return fields.filter((field) => field !== 'paymentMethod' || transaction.paymentMethod !== null);
+}
+
+function assertEditableFields(transaction: DeviceTransactionRow, changes: Changes): void {
+  const editableFields: string[] = getEditableFields(transaction);
+  const field = Object.keys(changes).find((name) => !editableFields.includes(name));
   if (field) {
-    throw new DomainError('INVALID_INPUT', `changes.${field} does not apply to kind=${kind}`);
+    throw new DomainError(
+      'INVALID_INPUT',
+      `changes.${field} does not apply to transactionId=${transaction.id}`,
+    );
   }
 }
 
-async function correctCash(
+async function correctDependentRows(
   context: MutationContext,
   transaction: DeviceTransactionRow,
-  { priceKurus, paymentMethod, payments }: Changes,
+  changes: Changes,
 ): Promise<void> {
-  if (transaction.kind === 'purchase') {
+  const { priceKurus, paymentMethod, settlement, customerId = transaction.customerId } = changes;
+  if (priceKurus || paymentMethod) {
     await updateRow(context, 'cashMovement', getPaymentId(transaction.id, 0), {
       amountKurus: priceKurus,
       paymentMethod,
     });
   }
-  if (transaction.kind === 'sale' && (priceKurus || payments)) {
-    assertPaymentTotal(payments ?? [], priceKurus ?? transaction.priceKurus ?? 0);
-    await rewritePayments(context, transaction, payments ?? []);
+  if (settlement) {
+    await correctSettlement(context, { ...transaction, customerId }, settlement);
+  }
+  if (transaction.kind === 'sale' && customerId !== transaction.customerId) {
+    await correctBuyer(context, { ...transaction, customerId });
   }
 }
 
@@ -62,22 +83,30 @@ export const updateTransaction = defineMutation({
   input: object({ transactionId: idSchema.required(), changes: changesSchema.required() }).exact(),
 
   async applyMutation(context, { transactionId, changes }) {
+    const { settlement, ...fields } = changes;
     const transaction = await getTransactionOrThrow(context, transactionId);
     const device = await getDeviceOrThrow(context, transaction.deviceId);
-    assertEditableFields(transaction.kind, changes);
-    const { priceKurus, paymentMethod, customerId, note } = changes;
-    await assertCustomerExists(context, customerId);
-    if (transaction.kind === 'purchase' && customerId !== undefined) {
-      assertSellerPresent(device.condition, customerId);
+    const previousSettlement = settlement && (await getSettlementValues(context, transactionId));
+    assertEditableFields(transaction, changes);
+    await assertCustomerExists(context, fields.customerId);
+    if (transaction.kind === 'purchase' && fields.customerId !== undefined) {
+      assertSellerPresent(device.condition, fields.customerId);
     }
 
-    const columns = { priceKurus, paymentMethod, customerId, note };
-    await updateRow(context, 'deviceTransaction', transactionId, {
-      ...columns,
-      priceEnteredBy: priceKurus ? context.membership.userId : transaction.priceEnteredBy,
-    });
-    await correctCash(context, transaction, changes);
-    await recordUpdate(context, toAuditedRecord(transaction, device), transaction, columns);
+    const columns = { priceKurus: settlement?.priceKurus, ...fields };
+    const priceEnteredBy = columns.priceKurus
+      ? context.membership.userId
+      : transaction.priceEnteredBy;
+    await updateRow(context, 'deviceTransaction', transactionId, { ...columns, priceEnteredBy });
+    await correctDependentRows(context, transaction, changes);
+
+    const newSettlement = settlement && (await getSettlementValues(context, transactionId));
+    await recordUpdate(
+      context,
+      toAuditedRecord(transaction, device),
+      { ...transaction, ...previousSettlement },
+      { ...columns, ...newSettlement },
+    );
     return { transactionId };
   },
 });

@@ -5,7 +5,7 @@ export const tradingSchemaSql = `
   create index memberProfile_user on memberProfile (storeId, userId);
 
   ${buildSyncedTableSql('alias', 'targetId text, labelCode text')}
-  create index alias_labelCode on alias (storeId, labelCode);
+  create unique index alias_labelCode on alias (labelCode, storeId);
 
   ${buildSyncedTableSql(
     'customer',
@@ -39,11 +39,14 @@ export const tradingSchemaSql = `
     'deviceTransaction',
     `deviceId text, sequenceNumber integer, kind text, priceKurus integer, priceEnteredBy text,
     paymentMethod text, customerId text, purchaseId text, saleId text, note text,
+    relatedStoreId text, relatedDeviceId text, writeOffReason text,
     businessDate text, createdBy text, createdAt text, deletedAt text`,
   )}
   create index deviceTransaction_device on deviceTransaction (deviceId, sequenceNumber);
   create index deviceTransaction_customer on deviceTransaction (customerId, createdAt, id)
     where customerId is not null;
+  create index deviceTransaction_sale on deviceTransaction (saleId, kind, storeId)
+    where saleId is not null;
   create index deviceTransaction_totals
     on deviceTransaction (storeId, kind, businessDate, priceKurus) where deletedAt is null;
 
@@ -59,6 +62,14 @@ export const tradingSchemaSql = `
   create index cashMovement_totals
     on cashMovement (storeId, businessDate, direction, paymentMethod, amountKurus)
     where reversedAt is null;
+
+  ${buildSyncedTableSql(
+    'receivable',
+    `saleId text, deviceId text, customerId text, amountKurus integer, collectedKurus integer,
+    openKurus integer, dueDate text, createdBy text, createdAt text`,
+  )}
+  create index receivable_sale on receivable (storeId, saleId);
+  create index receivable_open on receivable (storeId, customerId) where openKurus > 0;
 
   ${buildSyncedTableSql(
     'auditEntry',

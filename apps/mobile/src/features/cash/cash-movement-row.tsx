@@ -30,9 +30,13 @@ const CATEGORY_ICONS: Record<CashCategory, IconComponent> = {
 };
 
 /** An automatic movement opens its source, which is the only place where it can be changed. */
-function getMovementRoute({ id, sourceId, accessoryId, reversedAt }: CashMovement): string {
+function getMovementRoute(movement: CashMovement): string {
+  const { id, category, sourceId, saleId, accessoryId, reversedAt } = movement;
   if (sourceId === null || reversedAt !== null) {
     return `/cash/${id}`;
+  }
+  if (category === 'receivable_payment') {
+    return `/transactions/${saleId}`;
   }
   return accessoryId ? `/accessories/${accessoryId}` : `/transactions/${sourceId}`;
 }

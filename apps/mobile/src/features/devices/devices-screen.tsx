@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import PlusIcon from 'lucide-react-native/icons/plus';
+import PrinterIcon from 'lucide-react-native/icons/printer';
 import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import TagIcon from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
@@ -90,12 +91,19 @@ export function DevicesScreen(): ReactNode {
     <TabScreen
       title={t('common.tabs.devices')}
       headerAction={
-        <IconButton
-          icon={PlusIcon}
-          variant="primary"
-          label={t('devices.add')}
-          onPress={openIdentify}
-        />
+        <>
+          <IconButton
+            icon={PrinterIcon}
+            label={t('devices.printLabels')}
+            onPress={() => router.navigate('/labels')}
+          />
+          <IconButton
+            icon={PlusIcon}
+            variant="primary"
+            label={t('devices.add')}
+            onPress={openIdentify}
+          />
+        </>
       }
     >
       <Toolbar>

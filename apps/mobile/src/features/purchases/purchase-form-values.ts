@@ -1,6 +1,5 @@
 import {
   createLabelCode,
-  formatAmount,
   isSellerRequired,
   type DeviceRow,
   type MutationInput,
@@ -9,8 +8,13 @@ import {
 } from '@phone-shop/domain';
 import { t } from 'i18next';
 import { string } from 'yup';
-import { noteFieldSchema, requiredMoneyFieldSchema, toKurus, toNullableText } from '../../forms';
-import { getLanguage } from '../../i18n';
+import {
+  noteFieldSchema,
+  requiredMoneyFieldSchema,
+  toAmountText,
+  toKurus,
+  toNullableText,
+} from '../../forms';
 import type { Services } from '../../services';
 import {
   deviceFormSchema,
@@ -54,7 +58,7 @@ export const purchaseFormSchema = deviceFormSchema.shape({
 export function toRepurchaseDraft(device: DeviceRow): PurchaseDraft {
   return {
     deviceId: device.id,
-    labelCode: device.labelCode,
+    labelCode: device.status === 'transferred' ? undefined : device.labelCode,
     device: {
       ...device,
       condition: 'used',
@@ -76,7 +80,7 @@ export function addRegistryResult(
 export function toPurchaseFormValues(draft: PurchaseDraft): PurchaseFormValues {
   return {
     ...toDeviceFormValues(draft.device),
-    price: draft.priceKurus ? formatAmount(draft.priceKurus, getLanguage()) : '',
+    price: toAmountText(draft.priceKurus),
     paymentMethod: draft.paymentMethod ?? 'cash',
     customerId: draft.customerId ?? null,
     note: draft.note ?? '',
@@ -91,14 +95,17 @@ export function toPurchase(
   draft: PurchaseDraft,
   random: Services['random'],
 ): Purchase {
+  const device = toDeviceFields(values);
+  // The registry result belongs to the IMEI that was checked.
+  const checkedDraft = device.imei === draft.device.imei ? draft : null;
   return {
     purchaseId: draft.purchaseId ?? random.createId(),
     deviceId: draft.deviceId ?? random.createId(),
     labelCode: draft.labelCode ?? createLabelCode(random.getBytes),
-    device: toDeviceFields(values),
+    device,
     priceKurus: toKurus(values.price),
     note: toNullableText(values.note),
-    registryStatus: draft.registryStatus,
-    registryModelText: draft.registryModelText,
+    registryStatus: checkedDraft?.registryStatus,
+    registryModelText: checkedDraft?.registryModelText,
   };
 }

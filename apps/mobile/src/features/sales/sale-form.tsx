@@ -1,103 +1,116 @@
-import type { PaymentMethod, QueryOutput } from '@phone-shop/domain';
+import type { QueryOutput } from '@phone-shop/domain';
 import type { ReactNode } from 'react';
+import { FormProvider, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
 import {
   AmountSubmitButton,
   FormField,
   FormMoneyField,
-  FormNoteField,
-  noteFieldSchema,
-  requiredMoneyFieldSchema,
-  toKurus,
-  toNullableText,
   useAppForm,
   useDiscardGuard,
+  type AppForm,
 } from '../../forms';
-import { useFormat } from '../../i18n';
 import { useServices } from '../../services';
-import { RowGroup, ScrollBody, Section } from '../../ui';
-import { PaymentMethodControl } from '../cash/payment-method-control';
-import { CustomerField } from '../customers/customer-field';
+import { RowGroup, ScrollBody } from '../../ui';
+import { useLastPriceHint } from '../catalog/use-last-price-hint';
 import { DeviceSummaryRow } from '../devices/device-row';
+import { useSaveAttachments } from '../documents/attachments';
+import { AttachmentsField } from '../documents/attachments-field';
+import { SmsToggle } from '../sms/sms-toggle';
 import { useResubmission } from '../sync/use-resubmission';
 import { openTransactionResult } from '../transactions/open-transaction-result';
+import { SaleExtras } from './sale-extras';
+import { toSaleFormValues, toSaleInput, type SaleFormValues } from './sale-form-values';
+import { BuyerFields, PaymentFields } from './settlement-fields';
+import { settlementFormSchema } from './settlement-values';
 import { useConfirmBelowCost } from './use-confirm-below-cost';
 
-interface SaleFormValues {
-  price: string;
-  paymentMethod: PaymentMethod;
-  customerId: string | null;
-  note: string;
-}
+type Device = QueryOutput<'devices.get'>;
 
-const schema = object({ price: requiredMoneyFieldSchema, note: noteFieldSchema });
-
-export function SaleForm({ device }: { device: QueryOutput<'devices.get'> }): ReactNode {
-  const { t } = useTranslation();
-  const { formatAmount } = useFormat();
+function useSaleForm(device: Device): AppForm<SaleFormValues> {
   const { random } = useServices();
   const { rejectedInput, saveMutation } = useResubmission('devices.sell');
   const confirmBelowCost = useConfirmBelowCost(device.costKurus);
-  const form = useAppForm<SaleFormValues>({
-    schema,
-    defaultValues: {
-      price: formatAmount(rejectedInput?.priceKurus ?? device.listPriceKurus),
-      paymentMethod: rejectedInput?.payments[0]?.paymentMethod ?? 'cash',
-      customerId: rejectedInput?.customerId ?? null,
-      note: rejectedInput?.note ?? '',
-    },
-    async onSubmit({ price, paymentMethod, customerId, note }) {
-      const priceKurus = toKurus(price);
-      if (!(await confirmBelowCost(priceKurus))) {
-        return false;
-      }
-      const { saleId } = await saveMutation({
-        saleId: random.createId(),
-        deviceId: device.id,
-        expectedPurchaseId: device.purchaseId,
-        priceKurus,
-        payments: [{ paymentMethod, amountKurus: priceKurus }],
-        customerId,
-        note: toNullableText(note),
-      });
-      openTransactionResult(saleId);
-      return true;
-    },
-  });
-  useDiscardGuard(form);
+  const saveAttachments = useSaveAttachments();
 
-  const { control } = form;
+  async function saveSale(values: SaleFormValues): Promise<boolean> {
+    const input = toSaleInput(values, device, rejectedInput?.saleId ?? random.createId());
+    if (!(await confirmBelowCost(input.priceKurus))) {
+      return false;
+    }
+    const { customerId, tradeIn } = values;
+    const { deviceId, saleId, mutationId } = await saveMutation(input);
+    await saveAttachments(values.attachments, { deviceId, customerId, transactionId: saleId });
+    if (tradeIn) {
+      await saveAttachments(values.tradeInAttachments, {
+        deviceId: tradeIn.deviceId,
+        customerId,
+        transactionId: tradeIn.purchaseId,
+      });
+    }
+    openTransactionResult(
+      saleId,
+      tradeIn && values.isSmsRequested ? { purchaseId: tradeIn.purchaseId, mutationId } : undefined,
+    );
+    return true;
+  }
+
+  return useAppForm({
+    schema: settlementFormSchema,
+    defaultValues: toSaleFormValues(device, rejectedInput),
+    onSubmit: saveSale,
+  });
+}
+
+function TradeInSmsToggle(): ReactNode {
+  const { control } = useFormContext<SaleFormValues>();
+  const [tradeIn, customerId] = useWatch({ control, name: ['tradeIn', 'customerId'] });
   return (
-    <ScrollBody
-      footer={
-        <AmountSubmitButton
-          form={form}
-          amountName="price"
-          label={t('sales.save')}
-          getAmountLabel={(amount) => t('sales.sellFor', { amount })}
-        />
-      }
-    >
-      <RowGroup>
-        <DeviceSummaryRow device={device} />
-      </RowGroup>
-      <FormMoneyField
-        control={control}
-        name="price"
-        label={t('sales.price')}
-        variant="display"
-        autoFocus={device.listPriceKurus === null}
-      />
-      <FormField control={control} name="paymentMethod">
-        {(field) => <PaymentMethodControl {...field} />}
+    tradeIn && (
+      <FormField control={control} name="isSmsRequested">
+        {(field) => <SmsToggle customerId={customerId} {...field} />}
       </FormField>
-      <Section title={t('customers.parties.buyer')}>
-        <FormField control={control} name="customerId">
-          {(field) => <CustomerField party="buyer" hint={t('sales.walkInHint')} {...field} />}
+    )
+  );
+}
+
+export function SaleForm({ device }: { device: Device }): ReactNode {
+  const { t } = useTranslation();
+  const lastPriceHint = useLastPriceHint('sale', device, device.storageGb);
+  const form = useSaleForm(device);
+  useDiscardGuard(form);
+  return (
+    <FormProvider {...form}>
+      <ScrollBody
+        footer={
+          <AmountSubmitButton
+            form={form}
+            amountName="price"
+            label={t('sales.save')}
+            getAmountLabel={(amount) => t('sales.sellFor', { amount })}
+          />
+        }
+      >
+        <RowGroup>
+          <DeviceSummaryRow device={device} />
+        </RowGroup>
+        <FormMoneyField
+          control={form.control}
+          name="price"
+          label={t('sales.price')}
+          hint={lastPriceHint}
+          variant="display"
+          autoFocus={device.listPriceKurus === null}
+        />
+        <SaleExtras />
+        <PaymentFields />
+        <BuyerFields>
+          <TradeInSmsToggle />
+        </BuyerFields>
+        <FormField control={form.control} name="attachments">
+          {(field) => <AttachmentsField {...field} />}
         </FormField>
-        <FormNoteField control={control} name="note" />
-      </Section>
-    </ScrollBody>
+      </ScrollBody>
+    </FormProvider>
   );
 }

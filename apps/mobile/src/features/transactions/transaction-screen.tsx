@@ -1,12 +1,24 @@
+import { getDeletionRefusal } from '@phone-shop/domain';
 import { router, useLocalSearchParams } from 'expo-router';
+import UndoIcon from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalQuery, useRunMutation } from '../../data';
 import { CorrectionActions, QueryBoundary, useRunAction } from '../../feedback';
 import { useFormat } from '../../i18n';
-import { Card, DetailRow, PendingBadge, RowGroup, Screen, ScrollBody } from '../../ui';
+import {
+  Button,
+  Card,
+  DetailRow,
+  Notice,
+  PendingBadge,
+  RowGroup,
+  Screen,
+  ScrollBody,
+} from '../../ui';
 import { HeadlineAmount } from '../cash/headline-amount';
 import { DocumentsSection } from '../documents/documents-section';
+import { SaleReceivable } from '../receivables/sale-receivable';
 import { TransactionSummary, type Transaction } from './transaction-summary';
 
 function TransactionActions({ transaction }: { transaction: Transaction }): ReactNode {
@@ -19,13 +31,14 @@ function TransactionActions({ transaction }: { transaction: Transaction }): Reac
     router.dismissAll();
   }
 
+  const { kind } = transaction;
+  const messageKey =
+    kind === 'sale' || kind === 'return' || kind === 'write_off' ? kind : 'purchase';
+  const refusal =
+    getDeletionRefusal(transaction) ?? (transaction.isLatest ? null : 'TRANSACTION_NOT_LATEST');
   const confirmation = {
     title: t('transactions.deleteTitle'),
-    message: t(
-      transaction.kind === 'sale'
-        ? 'transactions.deleteMessages.sale'
-        : 'transactions.deleteMessages.purchase',
-    ),
+    message: t(`transactions.deleteMessages.${messageKey}`),
     confirmLabel: t('common.delete'),
     isDestructive: true,
   };
@@ -35,7 +48,7 @@ function TransactionActions({ transaction }: { transaction: Transaction }): Reac
       onDelete={() =>
         runAction(deleteTransaction, { confirmation, successMessage: t('common.deleted') })
       }
-      deleteDisabledReason={transaction.isLatest ? null : t('errors.TRANSACTION_NOT_LATEST')}
+      deleteDisabledReason={refusal && t(`errors.${refusal}`)}
     />
   );
 }
@@ -45,10 +58,13 @@ function TransactionDetails({ transaction }: { transaction: Transaction }): Reac
   const { formatDateTime } = useFormat();
   return (
     <ScrollBody>
+      {transaction.isReturned && (
+        <Notice tone="warning" icon={UndoIcon} message={t('sales.returnedNotice')} />
+      )}
       {transaction.priceKurus !== null && (
         <Card>
           <HeadlineAmount
-            label={transaction.kind === 'sale' ? t('sales.price') : t('purchases.price')}
+            label={transaction.purchaseId ? t('sales.price') : t('purchases.price')}
             amountKurus={transaction.priceKurus}
           />
         </Card>
@@ -67,6 +83,15 @@ function TransactionDetails({ transaction }: { transaction: Transaction }): Reac
           <DetailRow label={t('common.note')} value={transaction.note} />
         )}
       </RowGroup>
+      {transaction.receivable && <SaleReceivable receivable={transaction.receivable} />}
+      {transaction.device.saleId === transaction.id && (
+        <Button
+          variant="secondary"
+          icon={UndoIcon}
+          label={t('sales.takeReturn')}
+          onPress={() => router.navigate(`/transactions/${transaction.id}/return`)}
+        />
+      )}
       <TransactionActions transaction={transaction} />
       <DocumentsSection
         transactionId={transaction.id}

@@ -77,6 +77,7 @@ export const devices = defineMessages({
     replacedPartsPlaceholder: 'Screen, battery…',
     otherColour: 'Another colour',
     noColour: 'Leave colour empty',
+    printLabels: 'Print labels',
   },
   tr: {
     device: 'Cihaz',
@@ -154,5 +155,6 @@ export const devices = defineMessages({
     replacedPartsPlaceholder: 'Ekran, batarya…',
     otherColour: 'Başka bir renk',
     noColour: 'Rengi boş bırak',
+    printLabels: 'Etiket yazdır',
   },
 });

@@ -46,6 +46,15 @@ export const errors = defineMessages({
     LAST_OWNER: 'A store needs an owner. Make someone else an owner first.',
     ALREADY_MEMBER: 'This person is already in the store, or has been invited.',
     INVITATION_NOT_AVAILABLE: 'This invitation is no longer valid.',
+    CUSTOMER_REQUIRED: 'Choose the customer for a trade-in or credit.',
+    PAYMENT_EXCEEDS_BALANCE: 'This is more than the customer still owes.',
+    RECEIVABLE_BELOW_COLLECTED:
+      'More than this has already been collected. Delete those payments first.',
+    DEVICE_NOT_SOLD:
+      'This sale has already been returned or deleted, or the device was bought again.',
+    SALE_RETURNED: 'This sale was returned. Delete the return first.',
+    TRADE_IN_NOT_LATEST: 'The traded-in device has a later record. Delete that one first.',
+    PART_OF_TRANSFER: "A transfer can't be deleted. Transfer the device back instead.",
   },
   tr: {
     INVALID_INPUT: 'Bilgilerden biri geçersiz. Kontrol edip tekrar deneyin.',
@@ -93,5 +102,12 @@ export const errors = defineMessages({
     LAST_OWNER: 'Mağazanın bir sahibi olmalı. Önce başka birini mağaza sahibi yapın.',
     ALREADY_MEMBER: 'Bu kişi zaten mağazada ya da davet edilmiş.',
     INVITATION_NOT_AVAILABLE: 'Bu davet artık geçerli değil.',
+    CUSTOMER_REQUIRED: 'Takas veya veresiye için müşteriyi seçin.',
+    PAYMENT_EXCEEDS_BALANCE: 'Bu tutar müşterinin kalan borcundan fazla.',
+    RECEIVABLE_BELOW_COLLECTED: 'Bundan fazlası tahsil edilmiş. Önce o tahsilatları silin.',
+    DEVICE_NOT_SOLD: 'Bu satış iade alınmış, silinmiş ya da cihaz tekrar alınmış.',
+    SALE_RETURNED: 'Bu satış iade alınmış. Önce iadeyi silin.',
+    TRADE_IN_NOT_LATEST: 'Takasta alınan cihazın daha yeni bir kaydı var. Önce onu silin.',
+    PART_OF_TRANSFER: 'Sevk kaydı silinemez. Cihazı geri sevk edin.',
   },
 });

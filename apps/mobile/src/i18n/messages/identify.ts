@@ -20,6 +20,7 @@ export const identify = defineMessages({
       sale: 'This device is in your stock.',
       repurchase: "You've had this device before. Buying it again keeps its history and label.",
     },
+    inOtherStore: 'This device is in stock at {{name}}.',
   },
   tr: {
     title: 'Cihazı tanımla',
@@ -40,5 +41,6 @@ export const identify = defineMessages({
       sale: 'Bu cihaz stoğunuzda.',
       repurchase: 'Bu cihaz daha önce sizdeydi. Tekrar alırsanız geçmişi ve etiketi korunur.',
     },
+    inOtherStore: 'Bu cihaz {{name}} mağazasının stoğunda.',
   },
 });

@@ -25,4 +25,5 @@ export { accessories } from './accessories';
 export { employees } from './employees';
 export { settings } from './settings';
 export { notifications } from './notifications';
-export { deals } from './deals';
+export { receivables } from './receivables';
+export { stock } from './stock';

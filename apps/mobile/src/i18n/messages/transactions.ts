@@ -21,7 +21,9 @@ export const transactions = defineMessages({
     deleteTitle: 'Delete this record?',
     deleteMessages: {
       purchase: 'The device leaves your stock, and its payment is reversed in Cash.',
-      sale: 'The device returns to stock, and its payments are reversed in Cash.',
+      sale: 'The device returns to stock, and its payments are reversed in Cash. Any trade-in, accessories and credit are undone too.',
+      return: 'The device counts as sold again, and the refund is reversed in Cash.',
+      write_off: 'The device returns to stock.',
     },
     rejectedTitle: "This wasn't saved",
     rejectedMessage: 'It conflicts with a change made on another phone. What you entered is kept.',
@@ -48,7 +50,9 @@ export const transactions = defineMessages({
     deleteTitle: 'Kayıt silinsin mi?',
     deleteMessages: {
       purchase: 'Cihaz stoktan kalkar, ödemesi kasada iptal edilir.',
-      sale: 'Cihaz stoğa döner, ödemeleri kasada iptal edilir.',
+      sale: 'Cihaz stoğa döner, ödemeleri kasada iptal edilir. Varsa takas, aksesuar ve veresiye de geri alınır.',
+      return: 'Cihaz yeniden satılmış sayılır, iade kasada iptal edilir.',
+      write_off: 'Cihaz stoğa döner.',
     },
     rejectedTitle: 'İşlem kaydedilemedi',
     rejectedMessage: 'Başka bir telefonda yapılan işlemle çakışıyor. Girdiğiniz bilgiler saklandı.',

@@ -98,6 +98,9 @@ export const tradingPolicies = {
       'customerId',
       'purchaseId',
       'saleId',
+      'relatedStoreId',
+      'relatedDeviceId',
+      'writeOffReason',
       'note',
       'businessDate',
       'createdBy',
@@ -107,6 +110,19 @@ export const tradingPolicies = {
     redactedColumns: { priceKurus: selectVisiblePrice },
   },
   memberProfile: { columns: ['userId', 'name'] },
+  receivable: {
+    columns: [
+      'saleId',
+      'deviceId',
+      'customerId',
+      'amountKurus',
+      'collectedKurus',
+      'openKurus',
+      'dueDate',
+      'createdBy',
+      'createdAt',
+    ],
+  },
   rejectedMutation: {
     columns: [
       'operationName',

@@ -1,15 +1,24 @@
 import { getDeviceName, type QueryOutput } from '@phone-shop/domain';
 import { router } from 'expo-router';
+import ArrowLeftRightIcon from 'lucide-react-native/icons/arrow-left-right';
 import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
+import PackageXIcon from 'lucide-react-native/icons/package-x';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import TrashIcon from 'lucide-react-native/icons/trash-2';
+import UndoIcon from 'lucide-react-native/icons/undo-2';
+import WrenchIcon from 'lucide-react-native/icons/wrench';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHasPermission, useRunMutation } from '../../../data';
 import { useRunAction } from '../../../feedback';
 import { IconButton, MenuSheet, type MenuItem } from '../../../ui';
+import { useTransferDestinations } from '../../transfers/transfer-screen';
 
 type Device = QueryOutput<'devices.get'>;
+
+function createLinkItem(label: string, icon: MenuItem['icon'], path: string): MenuItem {
+  return { label, icon, onSelect: () => router.navigate(path) };
+}
 
 function useDeleteItem(device: Device): MenuItem {
   const { t } = useTranslation();
@@ -43,12 +52,23 @@ export function DeviceMenu({ device }: { device: Device }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const canDelete = useHasPermission('deleteRecords');
   const deleteItem = useDeleteItem(device);
+  const isOwner = useHasPermission('owner');
+  const hasDestination = useTransferDestinations().length > 0;
+  const isInStock = device.status === 'in_stock';
+  const path = `/devices/${device.id}`;
   const items = [
-    {
-      label: t('devices.edit'),
-      icon: PencilIcon,
-      onSelect: () => router.navigate(`/devices/${device.id}/edit`),
-    },
+    createLinkItem(t('devices.edit'), PencilIcon, `${path}/edit`),
+    (isInStock || device.status === 'sold') &&
+      createLinkItem(t('stock.addRepair'), WrenchIcon, `${path}/repair`),
+    device.saleId !== null &&
+      createLinkItem(t('sales.takeReturn'), UndoIcon, `/transactions/${device.saleId}/return`),
+    isInStock &&
+      isOwner &&
+      hasDestination &&
+      createLinkItem(t('stock.transfer'), ArrowLeftRightIcon, `${path}/transfer`),
+    isInStock &&
+      canDelete &&
+      createLinkItem(t('stock.writeOff'), PackageXIcon, `${path}/write-off`),
     canDelete && deleteItem,
   ].filter((item) => item !== false);
 

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHasPermission } from '../../../data';
 import { useFormat } from '../../../i18n';
-import { Card, Statistic, StatisticRow } from '../../../ui';
+import { Card, Divider, Statistic, StatisticRow } from '../../../ui';
 
-export function MarginStatistic({
+function MarginStatistic({
   label,
   marginKurus,
 }: {
@@ -31,6 +31,9 @@ export function DevicePrices({ device }: { device: QueryOutput<'devices.get'> })
   const { listPriceKurus, salePriceKurus, costKurus } = device;
   const hasExpectedMargin =
     canViewFinance && device.status === 'in_stock' && listPriceKurus !== null && costKurus !== null;
+  const expectedMarginKurus = hasExpectedMargin ? listPriceKurus - costKurus : null;
+  const expectedAfterRepairsKurus =
+    expectedMarginKurus === null ? null : expectedMarginKurus - device.repairCostKurus;
   return (
     <Card>
       <StatisticRow>
@@ -46,14 +49,21 @@ export function DevicePrices({ device }: { device: QueryOutput<'devices.get'> })
         {costKurus !== null && (
           <Statistic label={t('devices.boughtFor')} value={formatMoney(costKurus)} />
         )}
-        {hasExpectedMargin && (
-          <MarginStatistic
-            label={t('devices.expectedMargin')}
-            marginKurus={listPriceKurus - costKurus}
-          />
-        )}
+        <MarginStatistic label={t('devices.expectedMargin')} marginKurus={expectedMarginKurus} />
         <MarginStatistic label={t('devices.margin')} marginKurus={device.marginKurus} />
       </StatisticRow>
+      {device.repairCostKurus > 0 && (
+        <>
+          <Divider />
+          <StatisticRow>
+            <Statistic label={t('stock.repairCost')} value={formatMoney(device.repairCostKurus)} />
+            <MarginStatistic
+              label={t('stock.afterRepairs')}
+              marginKurus={device.marginAfterRepairsKurus ?? expectedAfterRepairsKurus}
+            />
+          </StatisticRow>
+        </>
+      )}
     </Card>
   );
 }

@@ -14,9 +14,11 @@ import {
   ScrollBody,
   Section,
 } from '../../../ui';
+import { CashMovementRow } from '../../cash/cash-movement-row';
 import { DocumentsSection } from '../../documents/documents-section';
 import { LabelActionTiles } from '../../labels/label-action-tiles';
 import { TransactionRow } from '../../transactions/transaction-row';
+import { RelatedStoreRow } from '../../transfers/related-store-row';
 import { DeviceFacts } from './device-facts';
 import { DeviceHeader } from './device-header';
 import { DeviceMenu } from './device-menu';
@@ -62,11 +64,27 @@ function DeviceDetails({ device }: { device: Device }): ReactNode {
         </ActionTileRow>
       )}
       <DeviceFacts device={device} />
+      {device.repairs.length > 0 && (
+        <Section title={t('stock.repairs')}>
+          <RowGroup>
+            {device.repairs.map((repair) => (
+              <CashMovementRow
+                key={repair.id}
+                movement={{ ...repair, modelText: null, storageGb: null }}
+                showsDay
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
       <Section title={t('devices.history')}>
         <RowGroup>
           {device.history.map((entry) => (
             <TransactionRow key={entry.id} entry={entry} />
           ))}
+          <RelatedStoreRow
+            transaction={device.history.find(({ relatedStoreId }) => relatedStoreId)}
+          />
         </RowGroup>
       </Section>
       <DocumentsSection deviceId={device.id} />

@@ -1,6 +1,5 @@
 import {
   batteryHealthSchema,
-  formatAmount,
   formatImei,
   MAX_NOTE_LENGTH,
   parseImei,
@@ -18,9 +17,9 @@ import {
   imeiFieldSchema,
   moneyFieldSchema,
   serialFieldSchema,
+  toAmountText,
   toNullableText,
 } from '../../../forms';
-import { getLanguage } from '../../../i18n';
 import type { ModelChoice } from '../../catalog/model-field';
 
 export interface DeviceFormValues {
@@ -78,7 +77,7 @@ export function toDeviceFormValues(device: Partial<DeviceFields>): DeviceFormVal
     warrantyEnd: device.warrantyEnd ?? null,
     batteryHealth: String(device.batteryHealthPercent ?? ''),
     replacedParts: device.replacedParts ?? '',
-    listPrice: device.listPriceKurus ? formatAmount(device.listPriceKurus, getLanguage()) : '',
+    listPrice: toAmountText(device.listPriceKurus),
     isPublic: device.isPublic ?? false,
   };
 }

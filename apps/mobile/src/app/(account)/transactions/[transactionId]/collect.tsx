@@ -1,0 +1,1 @@
+export { CollectPaymentScreen as default } from '../../../../features/receivables/collect-payment-screen';

@@ -1,3 +1,0 @@
-import { defineMessages } from '../define-messages';
-
-export const deals = defineMessages({ en: {}, tr: {} });
