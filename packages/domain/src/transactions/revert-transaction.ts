@@ -105,3 +105,4 @@ export async function revertLatestTransaction(
     await reopenReceivable(context, transaction.saleId);
   }
 }
+export { STATUS_AFTER_TRANSACTION } from './device-state';
