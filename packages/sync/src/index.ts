@@ -7,3 +7,5 @@ export { SyncClient } from './sync-client';
 export type { ConnectionStatus, ReplicaChange, SyncState } from './sync-context';
 export { withTimeout } from './timing';
 export type { SyncTransport } from './transport';
+export { UploadQueue, type UploadState } from './uploads/upload-queue';
+export type * from './uploads/upload-services';

@@ -1,3 +1,5 @@
+import { DomainError } from '../errors';
+
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_IMAGE_SIDE_PIXELS = 1600;
 
@@ -15,4 +17,10 @@ export function getDocumentUrlPath(
   variant: FileVariant = 'file',
 ): string {
   return `/stores/${storeId}/documents/${documentId}/${variant}`;
+}
+
+export function assertFileSize(byteCount: number): void {
+  if (byteCount > MAX_FILE_BYTES) {
+    throw new DomainError('FILE_TOO_LARGE', `byteCount=${byteCount} exceeds ${MAX_FILE_BYTES}`);
+  }
 }
