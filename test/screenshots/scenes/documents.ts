@@ -76,7 +76,7 @@ export async function captureAttachments({ owner, openPhone }: SceneContext) {
 
 export async function captureUploads({ server, openPhone }: SceneContext) {
   const owner = await createOwner(server);
-  const { deviceId } = await purchaseDevice(owner);
+  const { deviceId } = await purchaseDevice(owner, { device: { isPublic: true } });
   const phone = await openPhone(owner, '/archive');
   const { t, page, captureScreen, pressRow, scrollDown, waitForText } = phone;
   await captureScreen('archive-empty', t('documents.emptyTitle'));

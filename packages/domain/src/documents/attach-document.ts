@@ -1,5 +1,5 @@
 import { object, string } from 'yup';
-import { assertCustomerExists } from '../customers/customer-records';
+import { assertCustomerExists, getCustomerOrThrow } from '../customers/customer-records';
 import { getDeviceOrThrow } from '../devices/device-records';
 import { DomainError } from '../errors';
 import { getCreationColumns, type QueryContext } from '../operations/context';
@@ -43,6 +43,14 @@ async function resolveOwner(context: QueryContext, owner: DocumentOwner): Promis
   };
 }
 
+/** Keeps a phone that was offline during an erasure from adding the customer's ID again. */
+async function assertCustomerNotErased(context: QueryContext, customerId: string): Promise<void> {
+  const { isErased } = await getCustomerOrThrow(context, customerId);
+  if (isErased) {
+    throw new DomainError('NOT_FOUND', `customerId=${customerId} was erased`);
+  }
+}
+
 /** Creates the document's row. Its file is uploaded separately. */
 export const attachDocument = defineMutation({
   permission: 'member',
@@ -58,6 +66,9 @@ export const attachDocument = defineMutation({
 
   async applyMutation(context, { documentId, type, mimeType, fileName, ...owner }) {
     const { deviceId, customerId, transactionKind } = await resolveOwner(context, owner);
+    if (type === 'id' && customerId !== null) {
+      await assertCustomerNotErased(context, customerId);
+    }
     const isDevicePhoto = type === 'photo' && deviceId !== null;
 
     await context.database

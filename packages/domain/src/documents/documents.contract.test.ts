@@ -61,6 +61,15 @@ it("refuses another store's device", async () => {
   });
 });
 
+it('refuses an ID for an erased customer', async () => {
+  const { store, customerId, purchaseId } = await createStoreWithPurchase();
+  await store.runMutation('customers.erase', { customerId });
+
+  await expect(
+    attachDocument(store, { type: 'id', transactionId: purchaseId }),
+  ).rejects.toMatchObject({ code: 'NOT_FOUND' });
+});
+
 it('refuses to make an ID image public', async () => {
   const { store, deviceId, purchaseId } = await createStoreWithPurchase();
   const documentId = await attachDocument(store, { type: 'id', deviceId });

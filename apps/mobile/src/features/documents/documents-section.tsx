@@ -4,12 +4,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalQuery } from '../../data';
 import { getErrorMessage, joinDetails, useFormat } from '../../i18n';
-import { FieldMessage, RowGroup, Section, Text } from '../../ui';
+import { FieldMessage, Notice, RowGroup, Section, Text } from '../../ui';
 import { AttachButtons } from './attach-buttons';
 import { useSaveAttachments } from './attachments';
 import { DocumentRow } from './document-row';
 
 const MAX_ROW_COUNT = 6;
+
+/** Shown while a published device has photos and its public page has none. */
+function PublicPhotoHint({ deviceId }: { deviceId: string }): ReactNode {
+  const { t } = useTranslation();
+  const device = useLocalQuery('devices.get', { deviceId }).data;
+  const coverPhoto = useLocalQuery('documents.getCoverPhoto', { deviceId }).data;
+  const isListed = device?.isPublic && device.status === 'in_stock';
+  if (!isListed || !coverPhoto || coverPhoto.isPublic) {
+    return null;
+  }
+  return (
+    <Notice
+      message={t('documents.noPublicPhoto')}
+      onPress={() => router.navigate(`/documents/${coverPhoto.id}`)}
+    />
+  );
+}
 
 /** Lists the documents of a transaction, a device or a customer, and attaches more. */
 export function DocumentsSection(owner: DocumentOwner): ReactNode {
@@ -46,6 +63,7 @@ export function DocumentsSection(owner: DocumentOwner): ReactNode {
           ))}
         </RowGroup>
       )}
+      {deviceId !== undefined && <PublicPhotoHint deviceId={deviceId} />}
       <AttachButtons onPick={(attachments) => saveAttachments(attachments, owner)} />
     </Section>
   );

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles, Icon, radii, sizes, type IconComponent } from '../../ui';
+import { createStyles, Icon, radii, type IconComponent } from '../../ui';
+
+const THUMBNAIL_SIZE = 44;
 
 /** Shows `icon` until an image in `children` covers it. */
 export function ThumbnailFrame({
@@ -21,8 +23,8 @@ export function ThumbnailFrame({
 
 const useStyles = createStyles(({ colors }) => ({
   frame: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocalQuery, useRunMutation } from '../../../data';
 import { useRunAction } from '../../../feedback';
 import { joinDetails, useFormat } from '../../../i18n';
-import { DetailRow, Notice, ProgressBar, RowGroup, SwitchRow, Text } from '../../../ui';
+import { Column, DetailRow, Notice, ProgressBar, RowGroup, SwitchRow, Text } from '../../../ui';
 import { useUploadQueue, useUploadState } from '../upload-queue-provider';
 
 function UploadStatus({ documentId }: { documentId: string }): ReactNode {
@@ -18,7 +18,14 @@ function UploadStatus({ documentId }: { documentId: string }): ReactNode {
     case 'queued':
       return <Notice icon={ClockIcon} message={t('documents.uploadQueued')} />;
     case 'uploading':
-      return <ProgressBar label={t('documents.uploading')} fraction={upload.fraction} />;
+      return (
+        <Column gap="xs">
+          <Text aria-hidden variant="caption" color="textMuted">
+            {t('documents.uploading')}
+          </Text>
+          <ProgressBar label={t('documents.uploading')} fraction={upload.fraction} />
+        </Column>
+      );
     case 'failed':
       return (
         <Notice
