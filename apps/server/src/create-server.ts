@@ -10,7 +10,9 @@ import type { ServerConfig } from './config';
 import { connectDatabase } from './database/connect-database';
 import { migrateDatabase } from './database/migrate-database';
 import { registerDocumentRoutes } from './documents/routes';
+import { registerExportRoutes } from './exports/routes';
 import { registerGracefulShutdown } from './graceful-shutdown';
+import { registerImportRoutes } from './imports/routes';
 import { startJobRunner } from './jobs/start-job-runner';
 import { registerPublicPageRoutes } from './public-page/routes';
 import type { ServerContext } from './server-context';
@@ -69,5 +71,7 @@ export async function createServer(
   registerApi(app, context);
   registerDocumentRoutes(app, context);
   registerPublicPageRoutes(app, context);
+  registerImportRoutes(app, context);
+  registerExportRoutes(app, context);
   return { app, context };
 }

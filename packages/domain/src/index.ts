@@ -35,3 +35,5 @@ export * from './accessories';
 export * from './suggestions';
 export * from './registry-checks';
 export * from './sales';
+export * from './insights';
+export * from './imports';

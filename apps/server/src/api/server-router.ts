@@ -1,6 +1,7 @@
 import { accountRouter } from '../accounts/router';
 import { authRouter } from '../auth/router';
 import { catalogRouter } from '../catalog/router';
+import { importRouter } from '../imports/router';
 import { membershipRouter } from '../memberships/router';
 import { notificationRouter } from '../notifications/router';
 import { smsConfirmationRouter } from '../sms-confirmations/router';
@@ -18,6 +19,7 @@ export const serverRouter = createRouter({
   notifications: notificationRouter,
   smsConfirmations: smsConfirmationRouter,
   devices: transferRouter,
+  imports: importRouter,
   stores: storeRouter,
   sync: syncRouter,
 });

@@ -3,6 +3,7 @@ import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
 import type { AuthTables } from '../auth/tables';
 import type { DocumentServerTables } from '../documents/tables';
+import type { ImportTables } from '../imports/tables';
 import type { MembershipTables } from '../memberships/tables';
 import type { NotificationTables } from '../notifications/tables';
 import type { SmsServerTables } from '../sms-confirmations/tables';
@@ -17,6 +18,7 @@ export interface ServerTables
     SmsServerTables,
     NotificationTables,
     DocumentServerTables,
+    ImportTables,
     SyncTables {}
 
 export type ServerDatabase = Kysely<ServerTables>;

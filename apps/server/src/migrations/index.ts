@@ -5,6 +5,7 @@ import { documentsSql } from './0004-documents';
 import { countsSql } from './0005-counts';
 import { accessoriesSql } from './0006-accessories';
 import { notificationsSql } from './0007-notifications';
+import { importsSql } from './0008-imports';
 
 /** Applied in name order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -15,4 +16,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0005-counts': countsSql,
   '0006-accessories': accessoriesSql,
   '0007-notifications': notificationsSql,
+  '0008-imports': importsSql,
 };

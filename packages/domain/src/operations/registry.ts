@@ -6,6 +6,7 @@ import { customerMutations, customerQueries } from '../customers/operations';
 import { dashboardQueries } from '../dashboard/operations';
 import { deviceMutations, deviceQueries } from '../devices/operations';
 import { documentMutations, documentQueries } from '../documents/operations';
+import { insightQueries } from '../insights/operations';
 import { receivableMutations, receivableQueries } from '../receivables/operations';
 import { registryCheckMutations } from '../registry-checks/operations';
 import { rejectionMutations, rejectionQueries } from '../rejected-mutations/operations';
@@ -15,6 +16,7 @@ import { suggestionQueries } from '../suggestions/operations';
 import { transactionMutations, transactionQueries } from '../transactions/operations';
 
 export const queries = {
+  ...insightQueries,
   ...suggestionQueries,
   ...accessoryQueries,
   ...countQueries,

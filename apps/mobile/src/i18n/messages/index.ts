@@ -27,3 +27,7 @@ export { settings } from './settings';
 export { notifications } from './notifications';
 export { receivables } from './receivables';
 export { stock } from './stock';
+export { imports } from './imports';
+export { exporting } from './exporting';
+export { insights } from './insights';
+export { paperwork } from './paperwork';

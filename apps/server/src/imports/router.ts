@@ -1,0 +1,3 @@
+import { createRouter } from '../api/trpc';
+
+export const importRouter = createRouter({});

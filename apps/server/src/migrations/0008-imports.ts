@@ -1,0 +1,1 @@
+export const importsSql = `select 1;`;
