@@ -2,7 +2,7 @@ import { resolveAlias } from '../aliases/aliases';
 import { findDeviceByCode } from '../devices/device-records';
 import type { DeviceRow, DeviceStatus } from '../devices/tables';
 import type { MutationContext } from '../operations/context';
-import { STATUS_AFTER_TRANSACTION } from '../transactions/revert-transaction';
+import { STATUS_AFTER_TRANSACTION } from '../transactions/device-state';
 import { normalizeScannedCode } from './scanned-code';
 import { selectTransactionKindAt } from './stock-conditions';
 import type { CountScanRow } from './tables';

@@ -1,7 +1,7 @@
 import { expressionBuilder, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { QueryContext } from '../operations/context';
 import type { StoreTables } from '../tables';
-import { STATUS_AFTER_TRANSACTION } from '../transactions/revert-transaction';
+import { STATUS_AFTER_TRANSACTION } from '../transactions/device-state';
 import type { TransactionKind } from '../transactions/tables';
 import type { Timestamp } from '../values/period';
 
