@@ -83,11 +83,10 @@ it('applies a quick action under All stores to the chosen store', async () => {
   renderApp(createPhone(branch));
   await pressControl(/Merkez/);
   await pressControl(/All stores/);
-  await screen.findByText('Net cash by store');
-  await screen.findByText('Kordon');
+  await screen.findByRole('button', { name: /Kordon.*₺0/ });
 
   await pressControl('Expense');
-  await pressControl(/Kordon/);
+  await pressControl(/Kordon\s*İzmir$/);
   await fillField('Amount', '75');
   await pressControl(/₺75/);
 

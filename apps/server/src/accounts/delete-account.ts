@@ -109,6 +109,7 @@ export function deleteAccount(
       }
     }
     await eraseAddress(transaction, session);
+    await transaction.deleteFrom('notification').where('userId', '=', userId).execute();
     await transaction.deleteFrom('session').where('authId', '=', authId).execute();
   });
 }
