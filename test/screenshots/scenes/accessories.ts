@@ -16,7 +16,7 @@ export async function captureAccessories({ owner, openPhone }: SceneContext) {
   const { t, captureScreen, pressControl, pressRow } = await openPhone(owner, '/accessories');
   await captureScreen('accessories', DEMO_CABLE_NAME);
   await pressRow(DEMO_CABLE_NAME);
-  await captureScreen('accessory', t('common.today'));
+  await captureScreen('accessory', t('accessories.history'));
   await pressControl(t('accessories.kinds.in'));
   await captureScreen('accessory-goods-in', t('common.note'));
 }

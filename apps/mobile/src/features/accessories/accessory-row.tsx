@@ -39,6 +39,7 @@ export function AccessoryListRow({
           {accessory.name}
         </Text>
         <Row gap="sm" canWrap>
+          {isCompact && price}
           {accessory.quantity !== 0 && (
             <Text variant="caption" color="textMuted">
               {t('accessories.quantityInStock', { quantity: formatCount(accessory.quantity) })}
@@ -47,7 +48,6 @@ export function AccessoryListRow({
           <LowStockBadge accessory={accessory} />
           {accessory.version === null && <PendingBadge />}
         </Row>
-        {isCompact && price}
       </Column>
       {!isCompact && price}
     </RowFrame>

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalPages, useLocalQuery } from '../../data';
 import { PagedList, QueryBoundary } from '../../feedback';
-import { useFormat } from '../../i18n';
 import { EmptyState, Screen, SectionHeader } from '../../ui';
 import { AccessoryMenu } from './accessory-menu';
 import { AccessoryOverview } from './accessory-overview';
@@ -14,14 +13,12 @@ import { MovementRow } from './movements/movement-row';
 
 function AccessoryDetails({ accessory }: { accessory: Accessory }): ReactNode {
   const { t } = useTranslation();
-  const { formatDay } = useFormat();
   const pages = useLocalPages('accessoryMovements.list', { accessoryId: accessory.id });
   return (
     <PagedList
       pages={pages}
       header={<AccessoryOverview accessory={accessory} />}
-      getSectionKey={(movement) => movement.businessDate}
-      renderSectionHeader={(date) => <SectionHeader title={formatDay(date)} />}
+      renderSectionHeader={() => <SectionHeader title={t('accessories.history')} />}
       renderRow={(movement) => <MovementRow movement={movement} />}
       emptyState={
         <EmptyState

@@ -19,7 +19,7 @@ export const accessories = defineMessages({
     noLowStockTitle: 'Nothing is running low',
     noLowStockMessage: 'An accessory appears here when it falls to its low-stock level.',
     unknownBarcodeTitle: 'New barcode',
-    unknownBarcodeMessage: 'No accessory in this store has this barcode yet.',
+    unknownBarcodeMessage: 'No accessory has this barcode yet.',
 
     add: 'Add accessory',
     new: 'New accessory',
@@ -83,6 +83,7 @@ export const accessories = defineMessages({
     reasonRequired: 'Write why the stock is being corrected.',
     correctionNotice: "A correction changes only the stock and doesn't affect Cash.",
 
+    history: 'History',
     movement: 'Stock movement',
     stockChange: 'Stock change',
     withDeviceSale: 'With a device sale',
@@ -171,6 +172,7 @@ export const accessories = defineMessages({
     reasonRequired: 'Stoğu neden düzelttiğinizi yazın.',
     correctionNotice: 'Düzeltme yalnızca stoğu değiştirir, kasaya yansımaz.',
 
+    history: 'Hareketler',
     movement: 'Stok hareketi',
     stockChange: 'Stok değişimi',
     withDeviceSale: 'Cihaz satışıyla',

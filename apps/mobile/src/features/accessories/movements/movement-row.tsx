@@ -36,7 +36,7 @@ export const MovementRow = memo(function MovementRow({
       )}
       value={formatQuantityDelta(movement.quantityDelta, formatter)}
       valueColor={isIncrease ? 'success' : 'text'}
-      caption={isDeleted ? t('common.deleted') : formatter.formatTime(movement.createdAt)}
+      caption={isDeleted ? t('common.deleted') : formatter.formatDateTime(movement.createdAt)}
       isPending={movement.version === null}
       isStruckThrough={isDeleted}
       onPress={() => router.navigate(getMovementRoute(movement))}
