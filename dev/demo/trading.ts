@@ -31,11 +31,12 @@ function createDeviceFields(
   model: DemoModel,
   occurredAt: Timestamp,
 ): DeviceFields {
-  const { brand, modelText, type, storageGb } = model;
+  const { catalogModelId, brand, modelText, type, storageGb } = model;
   const typeAllocationCode = 35_000_010 + DEMO_MODELS.indexOf(model);
   const condition = pickItem(['used', 'used', 'used', 'refurbished', 'new'] as const);
   const warrantyMonthCount = condition === 'new' ? 24 : pickItem([0, 0, 4, 9]);
   return {
+    catalogModelId,
     brand,
     modelText,
     type,

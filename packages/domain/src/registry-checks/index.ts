@@ -1,1 +1,2 @@
-export {};
+export { parseRegistryResult } from './parse-registry-result';
+export * from './registry-statuses';

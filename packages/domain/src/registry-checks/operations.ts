@@ -1,1 +1,5 @@
-export const registryCheckMutations = {};
+import { recordRegistryCheck } from './record-registry-check';
+
+export const registryCheckMutations = {
+  'devices.recordRegistryCheck': recordRegistryCheck,
+};

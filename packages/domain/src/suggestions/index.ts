@@ -1,1 +1,1 @@
-export {};
+export type { ModelChoice } from './model-choice';

@@ -1,79 +1,87 @@
-import { getDeviceName, type DeviceType } from '@phone-shop/domain';
-import PencilIcon from 'lucide-react-native/icons/pencil';
-import { useState, type ReactNode } from 'react';
+import { getDeviceName, type ModelChoice } from '@phone-shop/domain';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLocalQuery } from '../../data';
 import type { ValueBinding } from '../../forms';
-import {
-  DeviceIllustration,
-  IconCircle,
-  ListRow,
-  PageSheet,
-  RowGroup,
-  ScrollBody,
-  SearchField,
-  Text,
-} from '../../ui';
+import { Chip, Column, DeviceIllustration, ListRow, Row, RowGroup, Text } from '../../ui';
+import { ModelPicker } from './model-picker';
 
-export interface ModelChoice {
-  catalogModelId: string | null;
-  type: DeviceType;
-  brand: string | null;
-  modelText: string;
+export type { ModelChoice };
+
+const MAX_CHIP_COUNT = 4;
+
+function RecentModelChips({ onSelect }: { onSelect: (model: ModelChoice) => void }): ReactNode {
+  const { data: models = [] } = useLocalQuery('suggestions.recentModels', {});
+  if (models.length === 0) {
+    return null;
+  }
+  return (
+    <Row gap="sm" canWrap>
+      {models.slice(0, MAX_CHIP_COUNT).map((model) => (
+        <Chip key={getDeviceName(model)} label={model.modelText} onPress={() => onSelect(model)} />
+      ))}
+    </Row>
+  );
 }
 
 interface ModelFieldProps extends ValueBinding<ModelChoice | null> {
   colour: string | null;
   /** The device's valid IMEI, from which a model is suggested while `value` is null. */
   imei: string | null;
+  /** Receives the suggested model in place of `onChange`, so that a form can stay unedited. */
+  onSuggest?: (model: ModelChoice) => void;
 }
 
-export function ModelField({ value, onChange, colour }: ModelFieldProps): ReactNode {
+export function ModelField({
+  value,
+  onChange,
+  colour,
+  imei,
+  onSuggest = onChange,
+}: ModelFieldProps): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const [search, setSearch] = useState('');
-  const modelText = search.trim();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isChosenByUser, setIsChosenByUser] = useState(value !== null);
+  const canSuggest = imei !== null && (value === null || !isChosenByUser);
+  const { data: suggestion } = useLocalQuery(
+    'suggestions.modelByImei',
+    canSuggest ? { imei } : null,
+  );
+  const isSuggested = value !== null && value.modelText === suggestion?.modelText;
 
-  function selectTypedModel(): void {
-    onChange({ catalogModelId: null, type: 'phone', brand: null, modelText });
-    setIsOpen(false);
+  useEffect(() => {
+    if (suggestion && value === null) {
+      onSuggest(suggestion);
+    }
+  }, [suggestion, value, onSuggest]);
+
+  function selectModel(model: ModelChoice): void {
+    setIsChosenByUser(true);
+    onChange(model);
   }
 
   return (
-    <RowGroup>
-      <ListRow
-        leading={<DeviceIllustration type={value?.type ?? 'phone'} colour={colour} />}
-        title={value ? getDeviceName(value) : t('catalog.chooseModel')}
-        trailing={
-          value && (
-            <Text variant="bodyMedium" color="accent">
-              {t('common.change')}
-            </Text>
-          )
-        }
-        hasChevron={!value}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <PageSheet title={t('catalog.model')} onClose={() => setIsOpen(false)}>
-          <ScrollBody>
-            <SearchField
-              placeholder={t('catalog.searchPlaceholder')}
-              value={search}
-              onChangeText={setSearch}
-              autoFocus
-            />
-            {modelText !== '' && (
-              <RowGroup>
-                <ListRow
-                  leading={<IconCircle icon={PencilIcon} tone="accent" />}
-                  title={t('catalog.useTypedModel', { modelText })}
-                  onPress={selectTypedModel}
-                />
-              </RowGroup>
-            )}
-          </ScrollBody>
-        </PageSheet>
+    <Column gap="sm">
+      <RowGroup>
+        <ListRow
+          leading={<DeviceIllustration type={value?.type ?? 'phone'} colour={colour} />}
+          title={value ? getDeviceName(value) : t('catalog.chooseModel')}
+          subtitle={isSuggested ? t('catalog.suggestedFromImei') : null}
+          trailing={
+            value && (
+              <Text variant="bodyMedium" color="accent">
+                {t('common.change')}
+              </Text>
+            )
+          }
+          hasChevron={!value}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </RowGroup>
+      {value === null && <RecentModelChips onSelect={selectModel} />}
+      {isPickerOpen && (
+        <ModelPicker onSelect={selectModel} onClose={() => setIsPickerOpen(false)} />
       )}
-    </RowGroup>
+    </Column>
   );
 }

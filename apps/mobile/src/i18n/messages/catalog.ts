@@ -6,11 +6,25 @@ export const catalog = defineMessages({
     chooseModel: 'Choose model',
     searchPlaceholder: 'Brand or model',
     useTypedModel: 'Use “{{modelText}}”',
+    deviceType: 'Device type',
+    sections: { recent: 'Recent in this store', catalog: 'Catalog', typed: 'Not in the list?' },
+    suggestedFromImei: 'Suggested from the IMEI',
+    lastPrice: {
+      purchase: 'Last bought for {{amount}}',
+      sale: 'Last sold for {{amount}}',
+    },
   },
   tr: {
     model: 'Model',
     chooseModel: 'Model seç',
     searchPlaceholder: 'Marka veya model',
     useTypedModel: '“{{modelText}}” olarak kaydet',
+    deviceType: 'Cihaz türü',
+    sections: { recent: 'Son işlem görenler', catalog: 'Katalog', typed: 'Listede yok mu?' },
+    suggestedFromImei: 'IMEI numarasına göre önerildi',
+    lastPrice: {
+      purchase: 'Son alış {{amount}}',
+      sale: 'Son satış {{amount}}',
+    },
   },
 });

@@ -1,0 +1,6 @@
+export interface SourceModel {
+  brand: string;
+  /** The marketing name, with or without the brand. */
+  name: string;
+  aliases: string[];
+}
