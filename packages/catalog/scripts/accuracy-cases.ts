@@ -86,10 +86,19 @@ export function readReferenceCases(path: string, split: Split): AccuracyCase[] {
     ];
   }
 
-  const cases = rows
-    .filter(({ labelKey }) => (hashText(labelKey) % 2 === 0 ? 'tuning' : 'held-out') === split)
-    .flatMap(createCases);
-  return [...new Map(cases.map((accuracyCase) => [accuracyCase.text, accuracyCase])).values()];
+  function getCasesByText(hashParity: 0 | 1): Map<string, AccuracyCase> {
+    const cases = rows
+      .filter(({ labelKey }) => hashText(labelKey) % 2 === hashParity)
+      .flatMap(createCases);
+    return new Map(cases.map((accuracyCase) => [accuracyCase.text, accuracyCase]));
+  }
+
+  const tuningCases = getCasesByText(0);
+  if (split === 'tuning') {
+    return [...tuningCases.values()];
+  }
+  // Names in different splits can share a model code.
+  return [...getCasesByText(1).values()].filter(({ text }) => !tuningCases.has(text));
 }
 
 export function readTypedCases(): AccuracyCase[] {
