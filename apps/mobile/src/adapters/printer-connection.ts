@@ -6,7 +6,7 @@ const WRITE_TIMEOUT_MS = 30_000;
 
 /** The methods that react-native-tcp-socket has in common with Node's `net.Socket`. */
 interface PrinterSocket {
-  on(event: 'connect' | 'error' | 'close', listener: (cause?: unknown) => void): unknown;
+  on(event: 'connect' | 'error' | 'end' | 'close', listener: (cause?: unknown) => void): unknown;
   write(bytes: Uint8Array, encoding: undefined, callback: (error?: Error | null) => void): unknown;
   end(): unknown;
   destroy(): unknown;
@@ -36,6 +36,7 @@ export async function createPrinterConnection(socket: PrinterSocket): Promise<Pr
   }
 
   // On Android, writing to a closed socket throws in native code unless it was destroyed first.
+  socket.on('end', () => socket.destroy());
   socket.on('close', () => socket.destroy());
 
   await waitForOperation(
