@@ -37,7 +37,7 @@ export function createFakeServices(
     ...dependencies,
     ...createFakeAlerts(),
     ...createFakePushServices(dependencies),
-    ...createFakePrintingServices(dependencies),
+    ...createFakePrintingServices(),
     ...createFakeCountFeedbackServices(dependencies),
     ...createFakeFileServices(dependencies),
     ...createFakeWebViewServices(dependencies),

@@ -7,7 +7,6 @@ import type {
   PrintingServices,
 } from '@phone-shop/mobile/services';
 import { Asset } from 'expo-asset';
-import type { FakeDependencies } from './platform';
 
 export interface FakePrintingServices extends PrintingServices {
   fakePrinting: {
@@ -27,7 +26,7 @@ async function readLabelFont(): Promise<Uint8Array> {
 }
 
 /** Opens no socket: an address is only recorded with its job. */
-export function createFakePrintingServices(_dependencies: FakeDependencies): FakePrintingServices {
+export function createFakePrintingServices(): FakePrintingServices {
   const fakePrinting: FakePrintingServices['fakePrinting'] = {
     advertisedPrinters: [
       { name: 'Zebra ZD421-300dpi', host: '192.0.2.41', port: 9100 },

@@ -105,4 +105,3 @@ export async function revertLatestTransaction(
     await reopenReceivable(context, transaction.saleId);
   }
 }
-export { STATUS_AFTER_TRANSACTION } from './device-state';

@@ -18,6 +18,8 @@ function getEnumLabels(field: string): Record<string, string | undefined> {
       return t('cash.directions', { returnObjects: true });
     case 'condition':
       return t('devices.conditions', { returnObjects: true });
+    case 'registryStatus':
+      return t('registry.statuses', { returnObjects: true });
     case 'type':
       return t('devices.types', { returnObjects: true });
     default:

@@ -47,6 +47,7 @@ export const audit = defineMessages({
       costPriceKurus: 'Cost',
       salePriceKurus: 'Sale price',
       lowStockThreshold: 'Low-stock level',
+      registryStatus: 'Registry result',
     },
   },
   tr: {
@@ -95,6 +96,7 @@ export const audit = defineMessages({
       costPriceKurus: 'Alış fiyatı',
       salePriceKurus: 'Satış fiyatı',
       lowStockThreshold: 'Kritik stok',
+      registryStatus: 'IMEI sorgu sonucu',
     },
   },
 });

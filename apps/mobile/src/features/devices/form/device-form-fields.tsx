@@ -21,11 +21,18 @@ const COMMON_STORAGE_SIZES_GB = [16, 32, 64, 128, 256, 512, 1024, 2048];
 const WARRANTY_MONTH_COUNTS = [3, 6, 12, 24];
 
 export function DeviceModelField(): ReactNode {
-  const { control } = useFormContext<DeviceFormValues>();
+  const { control, resetField } = useFormContext<DeviceFormValues>();
   const [colour, imei] = useWatch({ control, name: ['colour', 'imei'] });
   return (
     <FormField control={control} name="model">
-      {(field) => <ModelField colour={colour} imei={parseImei(imei)} {...field} />}
+      {(field) => (
+        <ModelField
+          colour={colour}
+          imei={parseImei(imei)}
+          onSuggest={(model) => resetField('model', { defaultValue: model })}
+          {...field}
+        />
+      )}
     </FormField>
   );
 }
