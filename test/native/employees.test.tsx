@@ -83,10 +83,11 @@ it('applies a quick action under All stores to the chosen store', async () => {
   renderApp(createPhone(branch));
   await pressControl(/Merkez/);
   await pressControl(/All stores/);
-  await screen.findByRole('button', { name: /Kordon.*₺0/ });
+  await screen.findByText('Net cash by store');
 
   await pressControl('Expense');
-  await pressControl(/Kordon\s*İzmir$/);
+  const [sheetItem] = await screen.findAllByRole('button', { name: 'Kordon' });
+  fireEvent.press(sheetItem);
   await fillField('Amount', '75');
   await pressControl(/₺75/);
 
@@ -129,7 +130,7 @@ it('erases the replica when the account is deleted', async () => {
 
   await pressControl('Delete my account');
   await pressControl('Delete');
-  await screen.findByText('Your shop, in your pocket');
+  await screen.findByText('Your account was deleted');
 
   const replica = await phone.sqlite.openDatabase(getReplicaName(owner.userId));
   expect(await replica.executeStatement('select id from cashMovement', [])).toEqual([]);

@@ -6,7 +6,7 @@ export async function captureMore({ owner, openPhone }: SceneContext) {
     owner,
     '/more',
   );
-  await captureScreen('more', t('settings.storeGroup'));
+  await captureScreen('more', t('settings.shortcuts.archive'));
   await scrollDown(620);
   await captureScreen('more-middle', t('settings.dataGroup'));
   await scrollDown();
@@ -26,7 +26,7 @@ export async function captureMore({ owner, openPhone }: SceneContext) {
 
 export async function capturePermissions({ staff, openPhone }: SceneContext) {
   const { t, page, captureScreen, pressRow } = await openPhone(staff, '/more');
-  await captureScreen('more-staff', t('settings.storeGroup'));
+  await captureScreen('more-staff', t('settings.shortcuts.archive'));
   await page.evaluate(() => {
     fakeServices.fakePlatform.permissionStatuses.notifications = 'denied';
   });

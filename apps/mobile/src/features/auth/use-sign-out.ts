@@ -6,12 +6,14 @@ import { useConnection } from '../../data';
 import { useRunAction } from '../../feedback';
 import { useServices, type Network } from '../../services';
 import { useAppStores, type AppStores } from '../../state/app-stores';
+import { useUnsentFileCount } from '../settings/use-unsent-file-count';
 
 /** Returns an action that confirms, erases the stores' rows and ends the session, online or not. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const { session } = useAppStores();
   const { syncClient, token } = useConnection();
+  const unsentFileCount = useUnsentFileCount();
   const runAction = useRunAction();
 
   async function endSession(): Promise<void> {
@@ -25,7 +27,7 @@ export function useSignOut(): () => Promise<void> {
 
   return () => {
     const { queuedCount, failedMutations } = syncClient.state.getState();
-    const unsyncedCount = queuedCount + failedMutations.length;
+    const unsyncedCount = queuedCount + failedMutations.length + unsentFileCount;
     const message =
       unsyncedCount > 0
         ? t('auth.signOutUnsynced', { count: unsyncedCount })

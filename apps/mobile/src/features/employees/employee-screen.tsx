@@ -13,7 +13,7 @@ import { useAccount, useConnection, useCurrentStore } from '../../data';
 import { NotFoundState, PermissionBoundary, QueryBoundary, useConfirm } from '../../feedback';
 import { FormField, useAppForm, useDiscardGuard } from '../../forms';
 import { useFormat } from '../../i18n';
-import { Notice, Screen, ScrollBody, useShowToast } from '../../ui';
+import { Badge, Notice, Screen, ScrollBody, useShowToast } from '../../ui';
 import { IdentityHeader } from '../settings/identity-header';
 import { OfflineReason, OnlineSubmitButton } from '../settings/online-actions';
 import { AccessEditor, useConfirmOwnerRole } from './access-editor';
@@ -28,13 +28,19 @@ function EmployeeHeader({ employee }: { employee: Employee }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { name, email, status, invitedAt } = employee;
-  const invitationTime = invitedAt && t('employees.invitedAt', { time: formatDateTime(invitedAt) });
   return (
     <IdentityHeader
       image={<EmployeeAvatar employee={employee} size={64} />}
-      title={name ?? email}
-      subtitle={status === 'invited' ? invitationTime : email}
-    />
+      title={name ?? t('employees.notAccepted')}
+      subtitle={email}
+    >
+      {status === 'invited' && invitedAt && (
+        <Badge
+          tone="caution"
+          label={t('employees.invitedAt', { time: formatDateTime(invitedAt) })}
+        />
+      )}
+    </IdentityHeader>
   );
 }
 
@@ -84,22 +90,21 @@ function EmployeeForm({ employee }: { employee: Employee }): ReactNode {
     },
   });
   useDiscardGuard(form);
-  const { isDirty } = form.formState;
 
+  const footer = form.formState.isDirty ? (
+    <OnlineSubmitButton form={form} label={t('common.saveChanges')} />
+  ) : (
+    <>
+      <OfflineReason />
+      <EmployeeActions employee={employee} />
+    </>
+  );
   return (
-    <ScrollBody
-      footer={isDirty && <OnlineSubmitButton form={form} label={t('common.saveChanges')} />}
-    >
+    <ScrollBody footer={footer}>
       <EmployeeHeader employee={employee} />
       <FormField control={form.control} name="access">
         {(field) => <AccessEditor {...field} />}
       </FormField>
-      {!isDirty && (
-        <>
-          <OfflineReason />
-          <EmployeeActions employee={employee} />
-        </>
-      )}
     </ScrollBody>
   );
 }

@@ -7,6 +7,7 @@ import { Button, DetailRow, IconCircle, RowGroup, Screen, ScrollBody } from '../
 import { useUnsavedMutations } from '../sync/use-unsaved-mutations';
 import { IdentityHeader } from './identity-header';
 import { useSyncSummary } from './use-sync-summary';
+import { useUnsentFileCount } from './use-unsent-file-count';
 
 export function SyncStatusScreen(): ReactNode {
   const { t } = useTranslation();
@@ -15,6 +16,7 @@ export function SyncStatusScreen(): ReactNode {
   const { icon, tone, title, message } = useSyncSummary();
   const lastSyncedAt = useSyncState((state) => state.lastSyncedAt);
   const queuedCount = useSyncState((state) => state.queuedCount);
+  const unsentFileCount = useUnsentFileCount();
   const unsavedCount = useUnsavedMutations()?.length ?? 0;
   return (
     <Screen title={t('settings.syncStatus')}>
@@ -30,6 +32,7 @@ export function SyncStatusScreen(): ReactNode {
             value={lastSyncedAt ? formatDateTime(lastSyncedAt) : t('settings.notSyncedYet')}
           />
           <DetailRow label={t('settings.waitingChanges')} value={formatCount(queuedCount)} />
+          <DetailRow label={t('settings.waitingFiles')} value={formatCount(unsentFileCount)} />
           <DetailRow
             label={t('sync.attentionTitle')}
             value={formatCount(unsavedCount)}

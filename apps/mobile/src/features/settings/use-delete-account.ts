@@ -1,14 +1,40 @@
 import type { StoreDeletionOutcome } from '@phone-shop/domain';
+import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '../../data';
 import { useRunAction } from '../../feedback';
+import { useServices } from '../../services';
 import { useAppStores } from '../../state/app-stores';
+import { useUploadQueue } from '../documents/upload-queue-provider';
+
+/** Returns a function that signs out and, unlike `useSignOut`, also erases the unsynced work. */
+function useEraseLocalData(): () => Promise<void> {
+  const { syncClient } = useConnection();
+  const { uploadStorage } = useServices();
+  const { session, preferences } = useAppStores();
+  const uploadQueue = useUploadQueue();
+
+  return async () => {
+    uploadQueue.stop();
+    try {
+      await syncClient.eraseServerData();
+      await syncClient.database.deleteFrom('outbox').execute();
+      for (const documentId of Object.keys(uploadQueue.state.getState())) {
+        await uploadStorage.deleteFile(documentId);
+      }
+      await Image.clearDiskCache();
+    } finally {
+      session.setState({ credentials: null, expiredEmail: null });
+      preferences.setState({ selectedStoreId: null, showsAllStores: false });
+    }
+  };
+}
 
 /** Returns an action that confirms, deletes the account and `deletedStores`, and clears the phone. */
 export function useDeleteAccount(): (deletedStores: StoreDeletionOutcome[]) => Promise<void> {
   const { t } = useTranslation();
   const { api, syncClient } = useConnection();
-  const { session, preferences } = useAppStores();
+  const eraseLocalData = useEraseLocalData();
   const runAction = useRunAction();
 
   async function deleteAccount(confirmedStoreIds: string[]): Promise<void> {
@@ -21,10 +47,7 @@ export function useDeleteAccount(): (deletedStores: StoreDeletionOutcome[]) => P
       syncClient.loop.start();
       throw error;
     }
-    await syncClient.eraseServerData();
-    await syncClient.database.deleteFrom('outbox').execute();
-    session.setState({ credentials: null, expiredEmail: null });
-    preferences.setState({ selectedStoreId: null, showsAllStores: false });
+    await eraseLocalData();
   }
 
   return (deletedStores) => {

@@ -6,6 +6,7 @@ import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { useSyncState } from '../../data';
 import type { IconComponent, Tone } from '../../ui';
+import { useUnsentFileCount } from './use-unsent-file-count';
 
 const STATUS_APPEARANCES = {
   synced: { icon: CloudCheckIcon, tone: 'success' },
@@ -21,19 +22,22 @@ interface SyncSummary {
   message: string;
 }
 
-function getSyncStatus({
-  connectionStatus,
-  queuedCount,
-}: SyncState): keyof typeof STATUS_APPEARANCES {
+function getSyncStatus(
+  { connectionStatus, queuedCount }: SyncState,
+  unsentFileCount: number,
+): keyof typeof STATUS_APPEARANCES {
   if (connectionStatus === 'offline' || connectionStatus === 'failing') {
     return connectionStatus;
   }
-  return connectionStatus === 'online' && queuedCount === 0 ? 'synced' : 'syncing';
+  return connectionStatus === 'online' && queuedCount + unsentFileCount === 0
+    ? 'synced'
+    : 'syncing';
 }
 
 export function useSyncSummary(): SyncSummary {
   const { t } = useTranslation();
-  const status = useSyncState(getSyncStatus);
+  const unsentFileCount = useUnsentFileCount();
+  const status = useSyncState((state) => getSyncStatus(state, unsentFileCount));
   return {
     ...STATUS_APPEARANCES[status],
     title: t(`settings.syncTitles.${status}`),

@@ -29,6 +29,7 @@ export const employees = defineMessages({
     permissionCount_other: '{{count}} extra permissions',
     you: 'You',
     pendingTitle: 'Waiting to accept',
+    notAccepted: 'Not accepted yet',
     invitedAt: 'Invited: {{time}}',
     emptyTitle: 'Work with your team',
     emptyMessage:
@@ -107,6 +108,7 @@ export const employees = defineMessages({
     permissionCount_other: '{{count}} ek yetki',
     you: 'Siz',
     pendingTitle: 'Bekleyen davetler',
+    notAccepted: 'Henüz kabul edilmedi',
     invitedAt: 'Davet: {{time}}',
     emptyTitle: 'Ekibinizle çalışın',
     emptyMessage:

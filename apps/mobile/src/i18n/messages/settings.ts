@@ -54,7 +54,7 @@ export const settings = defineMessages({
       failing: "Can't sync",
     },
     syncMessages: {
-      synced: 'Everything you recorded on this phone has reached the server.',
+      synced: 'This phone has the latest records, and nothing is waiting to be sent.',
       syncing: 'Sending your changes and fetching the latest records.',
       offline: 'You can keep working. Your changes sync when you reconnect.',
       failing:
@@ -63,6 +63,7 @@ export const settings = defineMessages({
     lastSynced: 'Last synced',
     notSyncedYet: 'Not since the app opened',
     waitingChanges: 'Changes waiting',
+    waitingFiles: 'Files waiting',
     syncNow: 'Sync now',
     profile: 'Profile',
     yourName: 'Your name',
@@ -148,7 +149,7 @@ export const settings = defineMessages({
       failing: 'Eşitlenemiyor',
     },
     syncMessages: {
-      synced: 'Bu telefonda girdiğiniz her şey sunucuya ulaştı.',
+      synced: 'Bu telefondaki kayıtlar güncel, gönderilmeyi bekleyen bir şey yok.',
       syncing: 'Değişiklikleriniz gönderiliyor, son kayıtlar alınıyor.',
       offline: 'Çalışmaya devam edebilirsiniz. Değişiklikleriniz bağlantı gelince eşitlenir.',
       failing: 'Sunucuda bir sorun var. Değişiklikleriniz bu telefonda güvende, deneme sürüyor.',
@@ -156,6 +157,7 @@ export const settings = defineMessages({
     lastSynced: 'Son eşitleme',
     notSyncedYet: 'Açılıştan beri yapılmadı',
     waitingChanges: 'Bekleyen değişiklik',
+    waitingFiles: 'Bekleyen dosya',
     syncNow: 'Şimdi eşitle',
     profile: 'Profil',
     yourName: 'Adınız',
