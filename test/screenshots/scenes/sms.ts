@@ -1,3 +1,4 @@
+import { getBusinessDate } from '@phone-shop/domain';
 import { UNREACHABLE_PHONE_NUMBER } from '../../../dev/server/fake-sms-sender';
 import { createOwner, readLatestCode } from '../../support/api-users';
 import { createImei } from '../../support/factories';
@@ -22,6 +23,32 @@ async function createPurchase(
     phone,
     openConfirmation: () => openPhone(owner, `/transactions/${purchase.purchaseId}/confirm`),
   };
+}
+
+export async function captureToggle(context: SceneContext) {
+  const { owner } = await createPurchase(context);
+  const { t, page, captureScreen, pressRow, scrollDown, setConnected } = await context.openPhone(
+    owner,
+    `/devices/purchase?imei=${createImei()}`,
+  );
+  await pressRow(t('customers.choose.seller'));
+  await pressRow('0500');
+  await page.getByRole('switch', { name: t('sms.title') }).click();
+  await scrollDown(200);
+  await captureScreen('sms-toggle', t('sms.title'));
+  await setConnected(false);
+  await captureScreen('sms-toggle-offline', t('sms.sendOffline'));
+}
+
+export async function captureQuotaExceeded(context: SceneContext) {
+  const { owner, openConfirmation } = await createPurchase(context);
+  await context.server.context.database
+    .insertInto('smsUsage')
+    .values({ ownerId: owner.userId, businessDate: getBusinessDate(new Date()), sendCount: 100 })
+    .execute();
+  const { t, captureScreen, pressControl } = await openConfirmation();
+  await pressControl(t('sms.send'));
+  await captureScreen('sms-quota-exceeded', t('errors.SMS_QUOTA_EXCEEDED'));
 }
 
 export async function captureVerification(context: SceneContext) {

@@ -1,6 +1,7 @@
 import { createOwner, createStoreFor } from '@phone-shop/test/api-users';
 import { getDevice } from '@phone-shop/test/factories';
 import { addStaff } from '@phone-shop/test/members';
+import { listNotificationTitles } from '@phone-shop/test/notification-fixtures';
 import { purchaseFromSeller } from '@phone-shop/test/sms-purchases';
 import type { ServerOptions } from '@phone-shop/test/start-server';
 import { createTestServer } from '@phone-shop/test/test-server';
@@ -117,6 +118,14 @@ it('marks the confirmation failed and keeps the purchase when the gateway refuse
 
   expect(await purchase.getConfirmation()).toMatchObject({ status: 'failed' });
   expect(await getDevice(owner, purchase)).toMatchObject({ status: 'in_stock' });
+});
+
+it('notifies the owner of a failed SMS', async () => {
+  const { owner, purchase } = await createPurchase({ services: { smsSender: FAILING_SENDER } });
+
+  await expect(purchase.sendCode()).rejects.toThrow();
+
+  expect(await listNotificationTitles(owner)).toEqual(['SMS could not be sent']);
 });
 
 it('marks the confirmation failed when the gateway times out', async () => {

@@ -20,6 +20,7 @@ import {
   RowGroup,
   spacing,
   Text,
+  useIsCompact,
   useShowToast,
 } from '../../ui';
 import { getCallUrl, getWhatsAppUrl } from './contact-urls';
@@ -27,11 +28,12 @@ import { getCallUrl, getWhatsAppUrl } from './contact-urls';
 function CustomerHeader({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const isCompact = useIsCompact();
   return (
     <Row gap="lg" style={{ paddingVertical: spacing.xs }}>
       <Avatar name={customer.fullName} size={64} />
       <Column isFlexible gap="xs">
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={isCompact ? 'headline' : 'title'}>
           {customer.fullName}
         </Text>
         <Row gap="sm" canWrap>

@@ -12,7 +12,7 @@ interface CustomerRowProps {
 export function CustomerRow({ customer, ...rowProps }: CustomerRowProps): ReactNode {
   return (
     <ListRow
-      leading={<Avatar name={customer.fullName} />}
+      leading={<Avatar name={customer.fullName} size={44} />}
       title={customer.fullName}
       subtitle={formatPhoneNumber(customer.phone ?? '')}
       isPending={customer.version === null}

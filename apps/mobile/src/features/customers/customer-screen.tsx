@@ -24,7 +24,6 @@ function EraseButton({ customerId }: { customerId: string }): ReactNode {
         confirmLabel: t('customers.confirmErase'),
         isDestructive: true,
       },
-      successMessage: t('customers.erasedTitle'),
     });
   }
 

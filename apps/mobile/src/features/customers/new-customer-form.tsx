@@ -1,6 +1,6 @@
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLocalQuery, useRunMutation } from '../../data';
 import { SubmitButton, useAppForm, type AppForm } from '../../forms';
@@ -51,8 +51,9 @@ function DuplicateSuggestion({ form, onSelectDuplicate }: NewCustomerFormProps):
     { phone, nationalId },
     { keepsPreviousData: true },
   ).data;
+  const { isSubmitting } = useFormState({ control: form.control });
   // Once the form is saved, the match is the new customer itself.
-  if (!duplicate || form.isSaved()) {
+  if (!duplicate || isSubmitting || form.isSaved()) {
     return null;
   }
   return (

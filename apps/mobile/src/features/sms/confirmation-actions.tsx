@@ -37,7 +37,11 @@ export function SendCodeButton({
   return (
     <>
       {isRefused && unavailableReason === null && (
-        <Notice tone="danger" icon={CircleAlertIcon} message={getErrorMessage(error)} />
+        <Notice
+          tone="danger"
+          icon={CircleAlertIcon}
+          message={t('sms.refused', { reason: getErrorMessage(error) })}
+        />
       )}
       {unavailableReason !== null && (
         <Text variant="caption" color="textMuted" align="center">
