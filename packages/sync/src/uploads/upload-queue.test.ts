@@ -178,22 +178,3 @@ it('discards the file of a document that was deleted before its upload', async (
   expect(fakeFiles.uploadedUrls).toEqual([]);
   expect(localFiles.size).toBe(0);
 });
-
-it('counts only the files that the server does not have', async () => {
-  const { deviceId, phone } = await createSetup();
-  await phone.attachPhoto({ deviceId });
-  await phone.syncAndUpload();
-
-  await phone.attachPhoto({ deviceId });
-
-  expect(phone.queue.countUnsentFiles()).toBe(1);
-});
-
-it('deletes an unsent file when all uploads are discarded', async () => {
-  const { deviceId, phone, localFiles } = await createSetup();
-  await phone.attachPhoto({ deviceId });
-
-  await phone.queue.discardAllUploads();
-
-  expect(localFiles.size).toBe(0);
-});

@@ -77,20 +77,6 @@ export class UploadQueue {
     this.start();
   }
 
-  countUnsentFiles(): number {
-    const uploadStates = Object.values(this.state.getState());
-    return uploadStates.filter((upload) => upload?.status !== 'uploaded').length;
-  }
-
-  /** Stops the queue and deletes its files, for an account that will never sign in again. */
-  async discardAllUploads(): Promise<void> {
-    this.stop();
-    await this.activeRun;
-    for (const { documentId } of await listUploads(this.options.syncClient.database)) {
-      await this.discardUpload(documentId);
-    }
-  }
-
   /** Makes one pass over the queue, after any pass in progress. Rejects on a transient failure. */
   processUploads(signal = new AbortController().signal): Promise<void> {
     const run = this.activeRun.then(() => this.runPass(signal));
