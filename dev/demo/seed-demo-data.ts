@@ -6,7 +6,7 @@ import { seedCounts } from './counts';
 import type { DemoStore } from './demo-store';
 import { seedDocuments } from './documents';
 import { addDemoStaff, createDemoUser, DEMO_OWNER } from './members';
-import { markOldNotificationsRead } from './notifications';
+import { seedNotificationState } from './notifications';
 import { createRandom } from './random';
 import { seedSmsConfirmations } from './sms-confirmations';
 import { createApiMember, type ApiMember, type ApiUser } from './store-client';
@@ -60,5 +60,5 @@ export async function seedDemoData(server: DevServer): Promise<void> {
   await seedDocuments(mainStore);
   await seedAccessories(mainStore);
   await seedCounts(mainStore);
-  await markOldNotificationsRead(mainStore);
+  await seedNotificationState(mainStore);
 }
