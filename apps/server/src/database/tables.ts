@@ -2,7 +2,6 @@ import type { StoreTables } from '@phone-shop/domain';
 import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
 import type { AuthTables } from '../auth/tables';
-import type { DocumentServerTables } from '../documents/tables';
 import type { ImportTables } from '../imports/tables';
 import type { MembershipTables } from '../memberships/tables';
 import type { NotificationTables } from '../notifications/tables';
@@ -17,7 +16,6 @@ export interface ServerTables
     MembershipTables,
     SmsServerTables,
     NotificationTables,
-    DocumentServerTables,
     ImportTables,
     SyncTables {}
 

@@ -1,6 +1,6 @@
 import { idSchema, nameSchema, noteSchema, priceSchema } from '@phone-shop/domain';
 import { t } from 'i18next';
-import { object, type InferType } from 'yup';
+import { number, object, type InferType } from 'yup';
 
 const OPERATION_TITLE_KEYS = [
   ['devices.purchase', 'purchase'],
@@ -27,6 +27,9 @@ const detailsSchema = object({
   device: object({ modelText: nameSchema }).optional().default(undefined),
   priceKurus: priceSchema,
   amountKurus: priceSchema,
+  accessoryId: idSchema,
+  quantity: number().integer(),
+  unitPriceKurus: priceSchema.nullable(),
   note: noteSchema.nullable(),
 });
 

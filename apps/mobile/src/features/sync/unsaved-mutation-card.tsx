@@ -72,14 +72,18 @@ function useDismiss(mutation: UnsavedMutation): () => Promise<void> {
 export function UnsavedMutationCard({ mutation }: { mutation: UnsavedMutation }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatDateTime } = useFormat();
-  const { deviceId, customerId, ...details } = parseMutationDetails(mutation.inputJson);
+  const { deviceId, customerId, accessoryId, quantity, unitPriceKurus, ...details } =
+    parseMutationDetails(mutation.inputJson);
   const device = useLocalQuery('devices.get', deviceId ? { deviceId } : null).data;
   const customer = useLocalQuery('customers.get', customerId ? { customerId } : null).data;
+  const accessory = useLocalQuery('accessories.get', accessoryId ? { accessoryId } : null).data;
   const resolveAction = useResolveAction(mutation);
   const dismissMutation = useDismiss(mutation);
-  const amountKurus = details.priceKurus ?? details.amountKurus;
+  const lineKurus = quantity && unitPriceKurus ? quantity * unitPriceKurus : undefined;
+  const amountKurus = details.priceKurus ?? details.amountKurus ?? lineKurus;
   const subject = joinDetails(
     device ? getDeviceName(device) : details.device?.modelText,
+    accessory && quantity ? `${quantity} × ${accessory.name}` : accessory?.name,
     customer?.fullName,
     details.note,
   );
