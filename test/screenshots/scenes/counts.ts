@@ -50,9 +50,14 @@ export async function captureCountReport({ owner, openPhone }: SceneContext) {
     `/counts/${latestCount.id}/report`,
   );
   await captureScreen('count-report', t('counts.export.title'));
-  for (const section of ['counted', 'sold_found', 'unknown'] as const) {
+  const sectionTexts = [
+    ['counted', '×2'],
+    ['sold_found', t('devices.statuses.sold')],
+    ['unknown', 'KRG'],
+  ] as const;
+  for (const [section, expectedText] of sectionTexts) {
     await pressControl(new RegExp(`^${t(`counts.sections.${section}`)}:`), 'tab');
-    await captureScreen(`count-report-${section}`, t('counts.export.title'));
+    await captureScreen(`count-report-${section}`, expectedText);
   }
 
   await pressControl(t('counts.export.title'));
