@@ -8,7 +8,8 @@ export const MIN_CONFIDENCE = 0.5;
 
 const MAX_CANDIDATE_COUNT = 3;
 const MAX_TEXT_LENGTH = 1000;
-const MIN_CANDIDATE_SCORE = 0.12;
+/** Excludes a name that differs in two tokens or more. */
+const MIN_CANDIDATE_SCORE = 0.25;
 /** Scores within this distance of the best one make a query ambiguous. */
 const AMBIGUITY_MARGIN = 0.025;
 const AMBIGUITY_FACTOR = 0.7;

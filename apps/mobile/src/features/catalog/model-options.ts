@@ -31,8 +31,13 @@ export function listModelOptions(search: string, recentModels: ModelChoice[]): M
     );
   }
 
+  function isBestMatch(model: ModelChoice): boolean {
+    return searchWords.length > 0 && model.catalogModelId === catalogModels[0]?.id;
+  }
+
   const recentOptions = recentModels
     .filter(isMatch)
+    .sort((left, right) => Number(isBestMatch(right)) - Number(isBestMatch(left)))
     .slice(0, MAX_RECENT_MODEL_COUNT)
     .map((model): ModelOption => ({
       id: `recent/${getDeviceName(model)}`,

@@ -1,6 +1,7 @@
 import { CHECKED_REGISTRY_STATUSES, type CheckedRegistryStatus } from '@phone-shop/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { ValueBinding } from '../../forms';
 import {
   createStyles,
@@ -16,6 +17,8 @@ import {
 } from '../../ui';
 import { STATUS_APPEARANCES } from './status-appearances';
 
+const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
+
 export function StatusOptions({
   value,
   onChange,
@@ -23,6 +26,7 @@ export function StatusOptions({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
 
   function renderOption(status: CheckedRegistryStatus): ReactNode {
     const { icon, tone } = STATUS_APPEARANCES[status];
@@ -36,6 +40,7 @@ export function StatusOptions({
         onPress={() => onChange(status)}
         style={[
           styles.option,
+          { flexBasis: fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%' },
           isSelected && { borderColor: colors[foreground], backgroundColor: colors[background] },
         ]}
       >
@@ -57,7 +62,6 @@ export function StatusOptions({
 const useStyles = createStyles(({ colors }) => ({
   option: {
     flexGrow: 1,
-    minWidth: '48%',
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
