@@ -1,13 +1,10 @@
 import type { CountFeedbackServices } from '@phone-shop/mobile/services';
-import type { FakeDependencies } from './platform';
 
 export interface FakeCountFeedbackServices extends CountFeedbackServices {
   fakeCountFeedback: { isSessionActive: boolean; playedSounds: string[] };
 }
 
-export function createFakeCountFeedbackServices(
-  _dependencies: FakeDependencies,
-): FakeCountFeedbackServices {
+export function createFakeCountFeedbackServices(): FakeCountFeedbackServices {
   const fakeCountFeedback: FakeCountFeedbackServices['fakeCountFeedback'] = {
     isSessionActive: false,
     playedSounds: [],

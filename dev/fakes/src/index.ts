@@ -38,7 +38,7 @@ export function createFakeServices(
     ...createFakeAlerts(),
     ...createFakePushServices(dependencies),
     ...createFakePrintingServices(),
-    ...createFakeCountFeedbackServices(dependencies),
+    ...createFakeCountFeedbackServices(),
     ...createFakeFileServices(dependencies),
     ...createFakeWebViewServices(dependencies),
 

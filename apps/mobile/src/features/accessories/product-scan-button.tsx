@@ -30,6 +30,7 @@ export function ProductScanButton({ variant, onScan }: ProductScanButtonProps): 
       <IconButton icon={ScanBarcodeIcon} variant={variant} label={title} onPress={startScanning} />
       {isScanning && (
         <ScannerSheet
+          codeKind="product"
           title={title}
           hint={t('accessories.scanHint')}
           invalidCodeMessage={t('accessories.notProductCode')}

@@ -8,9 +8,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasPermission } from '../../data';
-import { Icon, typography, useTheme, type IconComponent } from '../../ui';
+import { Icon, spacing, typography, useTheme, type IconComponent } from '../../ui';
 
 const TAB_BAR_HEIGHT = 58;
+const TAB_LABEL_MAX_WIDTH = 64;
 
 function getTabOptions(title: string, icon: IconComponent): BottomTabNavigationOptions {
   return {
@@ -35,7 +36,12 @@ export function TabsLayout(): ReactNode {
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { ...typography.label, fontFamily: typography.captionMedium.fontFamily },
+        tabBarLabelStyle: {
+          ...typography.label,
+          fontFamily: typography.captionMedium.fontFamily,
+          marginHorizontal: -spacing.xs,
+          maxWidth: TAB_LABEL_MAX_WIDTH,
+        },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           backgroundColor: colors.surface,

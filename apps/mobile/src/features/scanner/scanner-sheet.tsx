@@ -4,7 +4,7 @@ import ZoomOutIcon from 'lucide-react-native/icons/zoom-out';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useServices } from '../../services';
+import { useServices, type ScannerViewProps } from '../../services';
 import {
   Column,
   createStyles,
@@ -27,6 +27,7 @@ export const MAGNIFIED_ZOOM = 0.15;
 interface ScannerSheetProps<Value> {
   title: string;
   hint: string;
+  codeKind?: ScannerViewProps['codeKind'];
   /** Returns null for a code that the caller cannot use, and scanning continues. */
   parseCode: (text: string) => Value | null;
   /** Shown after `parseCode` has returned null. */
@@ -44,6 +45,7 @@ function Viewfinder(): ReactNode {
 export function ScannerSheet<Value>({
   title,
   hint,
+  codeKind,
   parseCode,
   invalidCodeMessage,
   onScan,
@@ -80,6 +82,7 @@ export function ScannerSheet<Value>({
       <PageSheet title={title} onClose={onClose} headerAction={torchButton}>
         <Column isFlexible justify="center">
           <CameraPreview
+            codeKind={codeKind}
             onScan={handleScan}
             isTorchOn={isTorchOn}
             zoom={isMagnified ? MAGNIFIED_ZOOM : 0}
