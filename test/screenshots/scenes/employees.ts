@@ -60,6 +60,7 @@ export async function captureEmployees({ server, isExtreme, openPhone }: SceneCo
   await captureScreen('employees-remove', t('employees.removal.active.message'));
   await pressControl(t('employees.removal.active.action'));
   await page.waitForURL('/employees');
+  await page.getByText(name, { exact: true }).first().waitFor({ state: 'detached' });
   await setConnected(false);
   await captureScreen('employees-offline', t('settings.needsConnection'));
 }
