@@ -3,6 +3,7 @@ import type { DevServer } from '../server/create-dev-server';
 import { seedAccessories } from './accessories';
 import { seedCashEntries } from './cash';
 import { seedCounts } from './counts';
+import { seedDeals } from './deals';
 import type { DemoStore } from './demo-store';
 import { seedDocuments } from './documents';
 import { addDemoStaff, createDemoUser, DEMO_OWNER } from './members';
@@ -54,6 +55,7 @@ export async function seedDemoData(server: DevServer): Promise<void> {
 
   await seedTrading(mainStore, { dayCount: 120, stockSize: 40 });
   await seedTrading(branchStore, { dayCount: 45, stockSize: 15 });
+  await seedDeals(mainStore);
   await seedCashEntries(mainStore, 120);
   await seedCashEntries(branchStore, 45);
   await seedSmsConfirmations(mainStore);
