@@ -7,7 +7,6 @@ import { InvitationNotice } from '../employees/invitation-notice';
 import { NotificationBell } from '../notifications/notification-bell';
 import { PeriodSelector } from '../periods/period-selector';
 import { usePeriod } from '../periods/use-period';
-import { PreferenceSync } from '../settings/preference-sync';
 import { useShowsAllStores } from '../stores/store-selection';
 import { StoreSwitcher } from '../stores/store-switcher';
 import { SyncBanner } from '../sync/sync-banner';
@@ -58,7 +57,6 @@ export function HomeScreen(): ReactNode {
   const refresh = useRefresh();
   return (
     <TabScreen title={<StoreSwitcher />} headerAction={<NotificationBell />}>
-      <PreferenceSync />
       <ScrollBody onRefresh={refresh}>
         <SyncBanner />
         <InvitationNotice />

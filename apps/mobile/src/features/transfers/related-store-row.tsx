@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data';
-import { usePreference } from '../../state/app-stores';
 import { DetailRow, useShowToast } from '../../ui';
+import { useSelectStore } from '../stores/store-selection';
 
 /** For a transfer, opens the device's record in the other store, if the user belongs to it. */
 export function RelatedStoreRow({
@@ -14,7 +14,7 @@ export function RelatedStoreRow({
 }): ReactNode {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const [, selectStore] = usePreference('selectedStoreId');
+  const selectStore = useSelectStore();
   const store = useAccount().stores.find(({ id }) => id === transaction?.relatedStoreId);
   if (!store || !transaction) {
     return null;
