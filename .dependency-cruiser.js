@@ -1,6 +1,6 @@
 const TEST_FILE = '\\.test\\.tsx?$';
 const NATIVE_ONLY_PACKAGE =
-  'node_modules/(@expo/ui|@react-native-community/|react-native-(webview|zeroconf|tcp-socket|image-crop-picker)|expo-(?!router|font|image/))';
+  'node_modules/(@expo/ui|@react-native-community/|react-native-(webview|zeroconf|tcp-socket|image-crop-picker)|expo-(?!router|font|status-bar|image/))';
 
 export default {
   forbidden: [

@@ -2,7 +2,7 @@ import { openBrowserPhone, type BrowserPhone } from '../support/browser-phone';
 import type { Preview } from '../support/preview';
 import type { Scene, SceneContext } from './scene';
 
-export const OUTPUT_DIRECTORY = 'screenshots';
+const OUTPUT_DIRECTORY = 'screenshots';
 
 const SETTLE_DELAY_MS = 350;
 
