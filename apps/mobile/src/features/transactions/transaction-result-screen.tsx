@@ -22,6 +22,7 @@ import {
   Text,
 } from '../../ui';
 import { LabelActionTiles } from '../labels/label-action-tiles';
+import { TransactionPaperwork } from '../paperwork/transaction-paperwork';
 import { ConnectionBanner } from '../sync/sync-banner';
 import { TransactionSummary, type Transaction } from './transaction-summary';
 
@@ -58,6 +59,7 @@ function TransactionResult({ transaction }: { transaction: Transaction }): React
       <ResultHeader transaction={transaction} />
       <ConnectionBanner />
       <TransactionSummary transaction={transaction} />
+      <TransactionPaperwork transaction={transaction} />
       {transaction.kind === 'purchase' && (
         <ActionTileRow>
           <LabelActionTiles device={transaction.device} />

@@ -18,6 +18,7 @@ import {
 } from '../../ui';
 import { HeadlineAmount } from '../cash/headline-amount';
 import { DocumentsSection } from '../documents/documents-section';
+import { TransactionPaperwork } from '../paperwork/transaction-paperwork';
 import { SaleReceivable } from '../receivables/sale-receivable';
 import { TransactionSummary, type Transaction } from './transaction-summary';
 
@@ -84,6 +85,7 @@ function TransactionDetails({ transaction }: { transaction: Transaction }): Reac
         )}
       </RowGroup>
       {transaction.receivable && <SaleReceivable receivable={transaction.receivable} />}
+      <TransactionPaperwork transaction={transaction} />
       {transaction.device.saleId === transaction.id && (
         <Button
           variant="secondary"

@@ -12,6 +12,8 @@ import { useTranslation } from 'react-i18next';
 import { useHasPermission, useRunMutation } from '../../../data';
 import { useRunAction } from '../../../feedback';
 import { IconButton, MenuSheet, type MenuItem } from '../../../ui';
+import { listDevicePaperwork } from '../../paperwork/paperwork-requests';
+import { usePaperworkMenu } from '../../paperwork/use-paperwork-menu';
 import { useTransferDestinations } from '../../transfers/transfer-screen';
 
 type Device = QueryOutput<'devices.get'>;
@@ -54,6 +56,7 @@ export function DeviceMenu({ device }: { device: Device }): ReactNode {
   const deleteItem = useDeleteItem(device);
   const isOwner = useHasPermission('owner');
   const hasDestination = useTransferDestinations().length > 0;
+  const paperwork = usePaperworkMenu(listDevicePaperwork(device));
   const isInStock = device.status === 'in_stock';
   const path = `/devices/${device.id}`;
   const items = [
@@ -66,6 +69,7 @@ export function DeviceMenu({ device }: { device: Device }): ReactNode {
       isOwner &&
       hasDestination &&
       createLinkItem(t('stock.transfer'), ArrowLeftRightIcon, `${path}/transfer`),
+    ...paperwork.items,
     isInStock &&
       canDelete &&
       createLinkItem(t('stock.writeOff'), PackageXIcon, `${path}/write-off`),
@@ -83,6 +87,7 @@ export function DeviceMenu({ device }: { device: Device }): ReactNode {
       {isOpen && (
         <MenuSheet title={getDeviceName(device)} items={items} onClose={() => setIsOpen(false)} />
       )}
+      {paperwork.sheet}
     </>
   );
 }

@@ -1,0 +1,1 @@
+export { StockAgeScreen as default } from '../../../../features/insights/stock-age-screen';
