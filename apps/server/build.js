@@ -5,7 +5,9 @@ const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 // The workspaces are TypeScript source, so they are bundled. Other packages load at run time.
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/spreadsheets/*-worker.js'],
+  // A worker's URL is relative to the module that starts it, which becomes dist/main.js.
+  entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
   platform: 'node',

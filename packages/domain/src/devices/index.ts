@@ -1,6 +1,7 @@
 export * from './colours';
-export { batteryHealthSchema, type DeviceFields } from './device-schemas';
-export { formatStorage, getDeviceName } from './device-text';
+export { findDevicesByIdentifiers } from './device-records';
+export { batteryHealthSchema, MAX_STORAGE_GB, type DeviceFields } from './device-schemas';
+export { formatStorage, getDeviceName, listIdentifiers } from './device-text';
 export { isSellerRequired, type Purchase } from './record-purchase';
 export * from './tables';
 export * from './transfer-device';

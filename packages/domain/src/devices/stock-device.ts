@@ -1,3 +1,4 @@
+import type { Insertable } from 'kysely';
 import { insertAlias } from '../aliases/aliases';
 import { DomainError } from '../errors';
 import { getCreationColumns, type MutationContext } from '../operations/context';
@@ -47,19 +48,16 @@ function getCycleColumns(context: MutationContext, entry: StockEntry): CycleColu
   };
 }
 
-async function insertDevice(context: MutationContext, entry: StockEntry): Promise<void> {
-  await context.database
-    .insertInto('device')
-    .values({
-      ...entry.device,
-      ...getCreationColumns(context),
-      ...getCycleColumns(context, entry),
-      ...getSearchColumns(entry.device),
-      id: entry.deviceId,
-      labelCode: entry.labelCode,
-      type: entry.device.type ?? 'phone',
-    })
-    .execute();
+export function buildDeviceRow(context: MutationContext, entry: StockEntry): Insertable<DeviceRow> {
+  return {
+    ...entry.device,
+    ...getCreationColumns(context),
+    ...getCycleColumns(context, entry),
+    ...getSearchColumns(entry.device),
+    id: entry.deviceId,
+    labelCode: entry.labelCode,
+    type: entry.device.type ?? 'phone',
+  };
 }
 
 /** A phone that did not know the device may have entered only one of its identifiers. */
@@ -96,7 +94,7 @@ export async function stockDevice(context: MutationContext, entry: StockEntry): 
   const matches = await findDevicesByIdentifiers(context, listIdentifiers(entry.device));
   const device = deviceWithId ?? matches[0];
   if (!device) {
-    await insertDevice(context, entry);
+    await context.database.insertInto('device').values(buildDeviceRow(context, entry)).execute();
     return entry.deviceId;
   }
   if (matches.some((match) => match.id !== device.id)) {

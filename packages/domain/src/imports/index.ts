@@ -1,1 +1,4 @@
-export {};
+export * from './export-protocol';
+export * from './import-fields';
+export * from './import-protocol';
+export * from './opening-stock';

@@ -1,0 +1,50 @@
+import {
+  MAX_IMPORT_COLUMN_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+  MAX_IMPORT_UNPACKED_BYTES,
+  type FileRefusal,
+} from '@phone-shop/domain';
+import { runWorker } from './run-worker';
+
+const LIMITS = {
+  maxRowCount: MAX_IMPORT_ROW_COUNT,
+  maxColumnCount: MAX_IMPORT_COLUMN_COUNT,
+  maxUnpackedBytes: MAX_IMPORT_UNPACKED_BYTES,
+  batchRowCount: 500,
+};
+const ZIP_SIGNATURE = '504b0304';
+/** XLS or encrypted XLSX, PDF, PNG and JPEG. */
+const UNSUPPORTED_SIGNATURE_PATTERN = /^(d0cf11e0|25504446|89504e47|ffd8ff)/;
+
+/** A numeric cell, or trimmed text. An empty cell is `''` and a date cell is `YYYY-MM-DD`. */
+export type Cell = string | number;
+
+export interface SheetRow {
+  rowNumber: number;
+  cells: Cell[];
+}
+
+export interface ParsedSheet {
+  name: string;
+  /** The non-empty rows, as JSON arrays of `SheetRow`. Strings are cheap to pass between threads. */
+  serializedBatches: string[];
+}
+
+type ReadResult = { sheets: ParsedSheet[] } | { refusal: FileRefusal };
+
+export function parseBatch(serializedBatch: string): SheetRow[] {
+  return JSON.parse(serializedBatch) as SheetRow[];
+}
+
+/** Reads the non-empty sheets of an XLSX or CSV file. */
+export async function readSpreadsheet(bytes: Buffer): Promise<ReadResult> {
+  const signature = bytes.toString('hex', 0, 4);
+  if (UNSUPPORTED_SIGNATURE_PATTERN.test(signature)) {
+    return { refusal: { cause: 'unreadable' } };
+  }
+  return runWorker<ReadResult>({
+    url: new URL('./read-worker.js', import.meta.url),
+    workerData: { bytes, format: signature === ZIP_SIGNATURE ? 'xlsx' : 'csv', limits: LIMITS },
+    maxHeapMegabytes: 256,
+  });
+}
