@@ -6,4 +6,5 @@ export * from './form-text-field';
 export * from './one-time-code';
 export * from './submit-button';
 export * from './use-app-form';
+export * from './use-close-saved-form';
 export * from './use-discard-guard';

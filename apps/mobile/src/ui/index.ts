@@ -10,6 +10,7 @@ export * from './device-illustration';
 export * from './empty-state';
 export * from './field-message';
 export * from './footer';
+export * from './header-menu';
 export * from './icon';
 export * from './icon-button';
 export * from './layout';

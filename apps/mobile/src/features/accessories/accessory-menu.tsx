@@ -1,17 +1,15 @@
 import type { Accessory } from '@phone-shop/domain';
 import { router } from 'expo-router';
-import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import TrashIcon from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHasPermission, useRunMutation } from '../../data';
 import { useRunAction } from '../../feedback';
-import { IconButton, MenuSheet, type MenuItem } from '../../ui';
+import { HeaderMenu, type MenuItem } from '../../ui';
 
 export function AccessoryMenu({ accessory }: { accessory: Accessory }): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const canDelete = useHasPermission('deleteRecords');
   const runMutation = useRunMutation();
   const runAction = useRunAction();
@@ -39,19 +37,7 @@ export function AccessoryMenu({ accessory }: { accessory: Accessory }): ReactNod
     onSelect: () =>
       runAction(deleteAccessory, { confirmation, successMessage: t('common.deleted') }),
   };
-  const items = canDelete ? [editItem, deleteItem] : [editItem];
-
   return (
-    <>
-      <IconButton
-        icon={EllipsisIcon}
-        variant="plain"
-        label={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <MenuSheet title={accessory.name} items={items} onClose={() => setIsOpen(false)} />
-      )}
-    </>
+    <HeaderMenu title={accessory.name} items={canDelete ? [editItem, deleteItem] : [editItem]} />
   );
 }

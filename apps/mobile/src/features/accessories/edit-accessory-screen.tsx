@@ -3,11 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRunMutation } from '../../data';
-import { getChangedFields } from '../../forms';
+import { getChangedFields, useCloseSavedForm } from '../../forms';
 import { Screen } from '../../ui';
 import { AccessoryBoundary } from './accessory-boundary';
 import { AccessoryForm, type AccessoryFields } from './accessory-form';
-import { useCloseSavedForm } from './use-close-saved-form';
 
 function EditAccessoryForm({ accessory }: { accessory: Accessory }): ReactNode {
   const { t } = useTranslation();

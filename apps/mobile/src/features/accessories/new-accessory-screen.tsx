@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRunMutation } from '../../data';
+import { useCloseSavedForm } from '../../forms';
 import { useServices } from '../../services';
 import { Screen } from '../../ui';
 import { AccessoryForm, type AccessoryFields } from './accessory-form';
 import type { NewAccessoryParams } from './accessory-routes';
-import { useCloseSavedForm } from './use-close-saved-form';
 
 export function NewAccessoryScreen(): ReactNode {
   const { t } = useTranslation();

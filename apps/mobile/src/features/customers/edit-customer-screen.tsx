@@ -1,10 +1,16 @@
 import { formatPhoneNumber, type Customer } from '@phone-shop/domain';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalQuery, useRunMutation } from '../../data';
 import { QueryBoundary } from '../../feedback';
-import { getChangedFields, SubmitButton, useAppForm, useDiscardGuard } from '../../forms';
+import {
+  getChangedFields,
+  SubmitButton,
+  useAppForm,
+  useCloseSavedForm,
+  useDiscardGuard,
+} from '../../forms';
 import { Screen, ScrollBody } from '../../ui';
 import {
   CustomerFormFields,
@@ -27,6 +33,7 @@ function EditCustomerForm({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation();
   const runMutation = useRunMutation();
   const confirmDuplicate = useConfirmDuplicate();
+  const closeSavedForm = useCloseSavedForm();
   // Kept from the first render, so that a change synced from another phone is not overwritten.
   const [initialValues] = useState(toFormValues(customer));
   const form = useAppForm({
@@ -41,7 +48,7 @@ function EditCustomerForm({ customer }: { customer: Customer }): ReactNode {
       if (Object.keys(changes).length > 0) {
         await runMutation('customers.update', { customerId: customer.id, changes });
       }
-      router.back();
+      closeSavedForm(t('common.saved'));
       return true;
     },
   });

@@ -22,7 +22,7 @@ export function buildFileRequest(
   };
 }
 
-function throwNetworkError(cause: unknown): never {
+export function throwNetworkError(cause: unknown): never {
   throw new DomainError('SERVICE_UNAVAILABLE', 'The file request got no response', { cause });
 }
 
@@ -34,7 +34,7 @@ function parseErrorCode(body: string): unknown {
   }
 }
 
-function toResponseError(status: number, body: string): DomainError {
+export function toResponseError(status: number, body: string): DomainError {
   const code = parseErrorCode(body);
   // A response without the server's error body comes from a proxy.
   const proxyCode = status === 413 ? 'FILE_TOO_LARGE' : 'SERVICE_UNAVAILABLE';

@@ -5,15 +5,15 @@ import {
   type MemberAccess,
   type Role,
 } from '@phone-shop/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useAccount, useConnection, useCurrentStore } from '../../data';
 import { NotFoundState, PermissionBoundary, QueryBoundary, useConfirm } from '../../feedback';
-import { FormField, useAppForm, useDiscardGuard } from '../../forms';
+import { FormField, useAppForm, useCloseSavedForm, useDiscardGuard } from '../../forms';
 import { useFormat } from '../../i18n';
-import { Badge, Notice, Screen, ScrollBody, useShowToast } from '../../ui';
+import { Badge, Notice, Screen, ScrollBody } from '../../ui';
 import { IdentityHeader } from '../settings/identity-header';
 import { OfflineReason, OnlineSubmitButton } from '../settings/online-actions';
 import { AccessEditor, useConfirmOwnerRole } from './access-editor';
@@ -72,7 +72,7 @@ function EmployeeForm({ employee }: { employee: Employee }): ReactNode {
   const { api } = useConnection();
   const storeId = useCurrentStore().id;
   const confirmRole = useConfirmRole(employee);
-  const showToast = useShowToast();
+  const closeSavedForm = useCloseSavedForm();
   const { membershipId, role } = employee;
   const permissions = role === 'owner' ? DEFAULT_STAFF_PERMISSIONS : employee.permissions;
 
@@ -84,8 +84,7 @@ function EmployeeForm({ employee }: { employee: Employee }): ReactNode {
         return false;
       }
       await api.memberships.update.mutate({ storeId, membershipId, ...access });
-      showToast({ message: t('common.saved') });
-      router.back();
+      closeSavedForm(t('common.saved'));
       return true;
     },
   });

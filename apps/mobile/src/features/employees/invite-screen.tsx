@@ -1,5 +1,4 @@
 import { DEFAULT_STAFF_PERMISSIONS, normalizeEmail, type MemberAccess } from '@phone-shop/domain';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
@@ -10,9 +9,10 @@ import {
   FormField,
   FormTextField,
   useAppForm,
+  useCloseSavedForm,
   useDiscardGuard,
 } from '../../forms';
-import { Screen, ScrollBody, useShowToast } from '../../ui';
+import { Screen, ScrollBody } from '../../ui';
 import { OnlineSubmitButton } from '../settings/online-actions';
 import { AccessEditor, useConfirmOwnerRole } from './access-editor';
 import { getInvitationErrorMessage } from './invitation-error';
@@ -29,7 +29,7 @@ function InviteForm(): ReactNode {
   const { api } = useConnection();
   const storeId = useCurrentStore().id;
   const confirmOwnerRole = useConfirmOwnerRole();
-  const showToast = useShowToast();
+  const closeSavedForm = useCloseSavedForm();
 
   async function sendInvitation(values: FormValues): Promise<boolean> {
     const email = normalizeEmail(values.email);
@@ -37,8 +37,7 @@ function InviteForm(): ReactNode {
       return false;
     }
     await api.memberships.invite.mutate({ storeId, email, ...values.access });
-    showToast({ message: t('employees.sent') });
-    router.back();
+    closeSavedForm(t('employees.sent'));
     return true;
   }
 

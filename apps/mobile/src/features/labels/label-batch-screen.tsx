@@ -1,22 +1,19 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalPages, useLocalQuery } from '../../data';
-import { PagedList, QueryBoundary, useRunAction } from '../../feedback';
+import { QueryBoundary, SearchList, useRunAction } from '../../feedback';
 import {
   Button,
   Column,
   Footer,
   ListSkeleton,
-  NoResultsState,
   ProgressBar,
   Row,
   RowGroup,
   Screen,
   ScrollBody,
-  SearchField,
   SectionHeader,
   Text,
-  Toolbar,
 } from '../../ui';
 import { EmptyStockState } from '../devices/devices-screen';
 import { LabelSizeRow, PrinterRow } from '../printers/printer-setting-rows';
@@ -77,14 +74,10 @@ function DeviceSelection(): ReactNode {
 
   return (
     <>
-      <Toolbar>
-        <SearchField
-          placeholder={t('devices.searchPlaceholder')}
-          value={search}
-          onChangeText={setSearch}
-        />
-      </Toolbar>
-      <PagedList
+      <SearchList
+        placeholder={t('devices.searchPlaceholder')}
+        search={search}
+        onSearchChange={setSearch}
         pages={pages}
         header={
           !search && (
@@ -103,7 +96,7 @@ function DeviceSelection(): ReactNode {
             onToggle={batch.toggleDevice}
           />
         )}
-        emptyState={<NoResultsState search={search} onClear={() => setSearch('')} />}
+        emptyState={<EmptyStockState />}
       />
       <Footer>
         <BatchActions batch={batch} />

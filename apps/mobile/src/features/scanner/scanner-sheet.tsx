@@ -24,7 +24,7 @@ import { CameraPreview } from './camera-preview';
 /** Lets a phone that cannot focus closely read a small barcode from further away. */
 export const MAGNIFIED_ZOOM = 0.15;
 
-interface ScannerSheetProps<Value> {
+export interface ScannerSheetProps<Value> {
   title: string;
   hint: string;
   codeKind?: ScannerViewProps['codeKind'];

@@ -1,5 +1,4 @@
 import { MAX_NAME_LENGTH } from '@phone-shop/domain';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
@@ -9,9 +8,10 @@ import {
   FormTextField,
   requireText,
   useAppForm,
+  useCloseSavedForm,
   useDiscardGuard,
 } from '../../forms';
-import { Avatar, Screen, ScrollBody, useShowToast } from '../../ui';
+import { Avatar, Screen, ScrollBody } from '../../ui';
 import { IdentityHeader } from './identity-header';
 import { OnlineSubmitButton } from './online-actions';
 
@@ -21,14 +21,13 @@ export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { api } = useConnection();
   const { user } = useAccount();
-  const showToast = useShowToast();
+  const closeSavedForm = useCloseSavedForm();
   const form = useAppForm({
     schema,
     defaultValues: { name: user.name },
     async onSubmit({ name }) {
       await api.account.rename.mutate({ name: name.trim() });
-      showToast({ message: t('common.saved') });
-      router.back();
+      closeSavedForm(t('common.saved'));
     },
   });
   useDiscardGuard(form);

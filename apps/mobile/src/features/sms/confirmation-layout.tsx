@@ -10,12 +10,12 @@ import {
   RowGroup,
   ScrollBody,
   spacing,
-  Text,
   type IconComponent,
   type Tone,
 } from '../../ui';
 import { CustomerRow } from '../customers/customer-row';
 import { DeviceSummaryRow } from '../devices/device-row';
+import { IdentityHeader } from '../settings/identity-header';
 
 interface ConfirmationLayoutProps {
   confirmation: SmsConfirmation;
@@ -48,16 +48,12 @@ export function ConfirmationLayout({
   );
   return (
     <ScrollBody footer={footer}>
-      <Column align="center" gap="md" style={{ padding: spacing.md }}>
-        <IconCircle icon={icon} tone={tone} size={64} />
-        <Column gap="xs" aria-live="polite">
-          <Text role="heading" variant="title" align="center">
-            {title}
-          </Text>
-          <Text color="textMuted" align="center">
-            {message}
-          </Text>
-        </Column>
+      <Column aria-live="polite" style={{ paddingHorizontal: spacing.md }}>
+        <IdentityHeader
+          image={<IconCircle icon={icon} tone={tone} size={64} />}
+          title={title}
+          subtitle={message}
+        />
       </Column>
       {children}
       <RowGroup>

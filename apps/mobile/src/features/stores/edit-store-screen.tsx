@@ -1,11 +1,10 @@
 import type { AccountStore } from '@phone-shop/domain';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '../../data';
 import { NoPermissionState } from '../../feedback';
-import { useDiscardGuard } from '../../forms';
-import { Screen, ScrollBody, useShowToast } from '../../ui';
+import { useCloseSavedForm, useDiscardGuard } from '../../forms';
+import { Screen, ScrollBody } from '../../ui';
 import { OnlineSubmitButton } from '../settings/online-actions';
 import { StoreFormFields, toStoreFields, useStoreForm } from './store-form';
 import { useRouteStore } from './store-selection';
@@ -13,11 +12,10 @@ import { useRouteStore } from './store-selection';
 function EditStoreForm({ store }: { store: AccountStore }): ReactNode {
   const { t } = useTranslation();
   const { api } = useConnection();
-  const showToast = useShowToast();
+  const closeSavedForm = useCloseSavedForm();
   const form = useStoreForm(store, async (values) => {
     await api.stores.update.mutate({ storeId: store.id, ...toStoreFields(values) });
-    showToast({ message: t('common.saved') });
-    router.back();
+    closeSavedForm(t('common.saved'));
   });
   useDiscardGuard(form);
   return (

@@ -9,14 +9,19 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useRunMutation } from '../../../data';
-import { FormNoteField, SubmitButton, useAppForm, useDiscardGuard } from '../../../forms';
+import {
+  FormNoteField,
+  SubmitButton,
+  useAppForm,
+  useCloseSavedForm,
+  useDiscardGuard,
+} from '../../../forms';
 import { useFormat } from '../../../i18n';
 import { useServices } from '../../../services';
 import { Notice, RowGroup, Screen, ScrollBody } from '../../../ui';
 import { AccessoryBoundary } from '../accessory-boundary';
 import { AccessoryListRow } from '../accessory-row';
 import { createQuantityFieldSchema, FormQuantityField, parseQuantity } from '../quantity-field';
-import { useCloseSavedForm } from '../use-close-saved-form';
 import { formatQuantityDelta } from './movement-display';
 import { reasonFieldSchema } from './movement-form';
 

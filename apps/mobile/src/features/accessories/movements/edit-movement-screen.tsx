@@ -2,9 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRunMutation } from '../../../data';
 import { PermissionBoundary } from '../../../feedback';
-import { getChangedFields } from '../../../forms';
+import { getChangedFields, useCloseSavedForm } from '../../../forms';
 import { Screen } from '../../../ui';
-import { useCloseSavedForm } from '../use-close-saved-form';
 import { MovementBoundary, type MovementProps } from './movement-boundary';
 import { MovementForm, type MovementFields } from './movement-form';
 

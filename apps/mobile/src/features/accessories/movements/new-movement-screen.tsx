@@ -3,10 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRunMutation } from '../../../data';
+import { useCloseSavedForm } from '../../../forms';
 import { useServices } from '../../../services';
 import { Screen } from '../../../ui';
 import { AccessoryBoundary } from '../accessory-boundary';
-import { useCloseSavedForm } from '../use-close-saved-form';
 import { MovementForm, type MovementFields } from './movement-form';
 
 function getInitialFields(accessory: Accessory, kind: AccessoryTradeKind): MovementFields {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useServices } from '../../services';
-import { useShowToast } from '../../ui';
+import { useServices } from '../services';
+import { useShowToast } from '../ui';
 
 /** Returns a function that confirms a save with `message` and returns to the previous screen. */
 export function useCloseSavedForm(): (message: string) => void {
