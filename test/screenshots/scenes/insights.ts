@@ -22,7 +22,7 @@ export async function captureInsights({ owner, openPhone }: SceneContext) {
   await pressControl(t('insights.rankings.byDaysToSell'), 'radio');
   await scrollDown();
   await captureScreen('insights-stock', t('insights.stockAge'));
-  await pressRow(t('insights.ageRange', { minDayCount: 60, maxDayCount: 89 }));
+  await pressRow(t('insights.dayRange', { range: '30–59' }));
   await captureScreen('insights-stock-age', '…');
 }
 

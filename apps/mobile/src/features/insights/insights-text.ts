@@ -6,7 +6,5 @@ export function getProfitLabel(profitKurus: number): string {
 }
 
 export function formatAgeBand({ minDayCount, maxDayCount }: AgeBand): string {
-  return maxDayCount === null
-    ? t('insights.openAgeRange', { minDayCount })
-    : t('insights.ageRange', { minDayCount, maxDayCount });
+  return maxDayCount === null ? `${minDayCount}+` : `${minDayCount}–${maxDayCount}`;
 }

@@ -8,7 +8,6 @@ import {
   Column,
   createStyles,
   Divider,
-  radii,
   Row,
   Section,
   spacing,
@@ -19,6 +18,8 @@ import {
 } from '../../ui';
 import { getWaterfallSpan, type BarSpan } from './bar-spans';
 import { getProfitLabel } from './insights-text';
+
+const BAR_RADIUS = 2;
 
 function formatLineDetail(
   { line, quantity: count, revenueKurus, costKurus }: ProfitSummary['lines'][number],
@@ -133,12 +134,12 @@ const useStyles = createStyles(({ colors }) => ({
   label: { flexShrink: 1 },
   track: {
     flexDirection: 'row',
-    height: spacing.sm,
+    height: spacing.md,
     marginTop: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.fill,
+    borderRadius: BAR_RADIUS,
+    backgroundColor: colors.background,
   },
   // The offset shrinks so that a bar at its minimum width stays inside the track.
   offset: { flexShrink: 1 },
-  bar: { minWidth: spacing.sm, borderRadius: radii.pill },
+  bar: { minWidth: spacing.xs, borderRadius: BAR_RADIUS },
 }));

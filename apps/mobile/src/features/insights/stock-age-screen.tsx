@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocalPages } from '../../data';
 import { PagedList } from '../../feedback';
 import { useToday } from '../../state/use-today';
-import { ChipGroup, EmptyState, Screen, Toolbar } from '../../ui';
+import { EmptyState, Screen, SegmentedControl, Toolbar } from '../../ui';
 import { DeviceRow } from '../devices/device-row';
 import { formatAgeBand } from './insights-text';
 
@@ -21,10 +21,10 @@ export function StockAgeScreen(): ReactNode {
     ...getStockedRange(band, today),
   });
   return (
-    <Screen title={t('insights.stockAge')}>
+    <Screen title={t('insights.daysInStock')}>
       <Toolbar>
-        <ChipGroup
-          label={t('devices.timeInStock')}
+        <SegmentedControl
+          label={t('insights.daysInStock')}
           options={AGE_BANDS.map((option) => ({
             value: option.minDayCount,
             label: formatAgeBand(option),

@@ -89,7 +89,7 @@ export function StockAge({ stock }: StockProps): ReactNode {
           <ListRow
             key={band.minDayCount}
             leading={<View style={[styles.marker, { backgroundColor: band.backgroundColor }]} />}
-            title={formatAgeBand(band)}
+            title={t('insights.dayRange', { range: formatAgeBand(band) })}
             subtitle={joinDetails(
               t('insights.deviceCount', { count: band.deviceCount }),
               t('common.percent', {
