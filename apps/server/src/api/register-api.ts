@@ -1,48 +1,95 @@
-import { ERROR_HTTP_STATUSES } from '@phone-shop/domain';
-import { fastifyTRPCPlugin, type FastifyTRPCPluginOptions } from '@trpc/server/adapters/fastify';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { DomainError } from '@phone-shop/domain';
+import { getTRPCErrorFromUnknown, type AnyTRPCProcedure } from '@trpc/server';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../server-context';
+import { toErrorBody } from './errors';
 import { operationRouter } from './operation-router';
 import { serverRouter } from './server-router';
 import { mergeRouters, unwrapTrpcError } from './trpc';
 
 export const apiRouter = mergeRouters(serverRouter, operationRouter);
 
-/** tRPC replies with a stream, which has no length, so even a small body would be compressed. */
-async function bufferResponse(
-  _request: FastifyRequest,
-  reply: FastifyReply,
-  payload: unknown,
-): Promise<unknown> {
-  if (!(payload instanceof Response)) {
-    return payload;
-  }
-  reply.code(payload.status).type('application/json').header('cache-control', 'no-store');
-  return payload.text();
+interface ProcedureRoute {
+  Params: { path: string };
+  Querystring: { input?: string; batch?: string };
+  Body: string | undefined;
 }
 
+type UntypedCaller = Record<string, (input: unknown) => Promise<unknown>>;
+
+const proceduresByPath = new Map(
+  Object.entries(apiRouter._def.procedures) as [string, AnyTRPCProcedure][],
+);
+
+function parseInput({ method, query, body }: FastifyRequest<ProcedureRoute>): unknown {
+  const inputJson = method === 'POST' ? body : query.input;
+  try {
+    return inputJson ? JSON.parse(inputJson) : undefined;
+  } catch {
+    throw new DomainError('INVALID_INPUT', 'The input is not valid JSON');
+  }
+}
+
+async function callProcedure(
+  server: ServerContext,
+  request: FastifyRequest<ProcedureRoute>,
+): Promise<unknown> {
+  // A batch would count as one request against the rate limit.
+  if (request.query.batch) {
+    throw new DomainError('INVALID_INPUT', 'Batching is not supported');
+  }
+  const { path } = request.params;
+  const procedure = proceduresByPath.get(path);
+  if (!procedure) {
+    throw new DomainError('NOT_FOUND', `path=${path} is not a procedure`);
+  }
+  // A query may also be sent as POST, which keeps its input out of proxy logs.
+  if (procedure._def.type === 'mutation' && request.method !== 'POST') {
+    throw new DomainError('INVALID_INPUT', `path=${path} is a mutation and requires method=POST`);
+  }
+
+  const caller = apiRouter.createCaller({
+    server,
+    authorizationHeader: request.headers.authorization,
+    clientAddress: request.ip,
+  }) as unknown as UntypedCaller;
+  return caller[path]?.(parseInput(request));
+}
+
+/**
+ * Serves the router in tRPC's HTTP format. tRPC's Fastify adapter converts each call to a fetch
+ * `Request` and a streamed `Response`, which takes more CPU time than most operations.
+ */
 export function registerApi(app: FastifyInstance, server: ServerContext): void {
-  const options: FastifyTRPCPluginOptions<typeof apiRouter> = {
-    prefix: '/trpc',
-    trpcOptions: {
-      router: apiRouter,
-      // A batch would count as one request against the rate limit.
-      allowBatching: false,
-      // Lets a query be sent as POST, which keeps its input out of proxy logs.
-      allowMethodOverride: true,
-      createContext: ({ req }) => ({
-        server,
-        authorizationHeader: req.headers.authorization,
-        clientAddress: req.ip,
-      }),
-      onError({ error, path }) {
-        const domainError = unwrapTrpcError(error);
-        if (ERROR_HTTP_STATUSES[domainError.code] >= 500) {
-          server.logger.error({ err: domainError.cause ?? domainError, path }, 'Operation failed');
+  app.register((scope, _options, done) => {
+    scope.removeAllContentTypeParsers();
+    // The default parser refuses the empty body of a call without input.
+    scope.addContentTypeParser(
+      'application/json',
+      { parseAs: 'string' },
+      (_request, body, onParsed) => onParsed(null, body),
+    );
+    scope.route<ProcedureRoute>({
+      method: ['GET', 'POST'],
+      url: '/trpc/:path',
+      async handler(request, reply) {
+        reply.header('cache-control', 'no-store');
+        try {
+          return { result: { data: await callProcedure(server, request) } };
+        } catch (cause) {
+          const error = unwrapTrpcError(getTRPCErrorFromUnknown(cause));
+          const body = toErrorBody(error);
+          if (body.data.httpStatus >= 500) {
+            server.logger.error(
+              { err: error.cause ?? error, path: request.params.path },
+              'Operation failed',
+            );
+          }
+          reply.code(body.data.httpStatus);
+          return { error: body };
         }
       },
-    },
-  };
-  app.addHook('onSend', bufferResponse);
-  app.register(fastifyTRPCPlugin, options);
+    });
+    done();
+  });
 }

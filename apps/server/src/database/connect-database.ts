@@ -7,6 +7,8 @@ import type { ServerDatabase } from './tables';
 
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 5000;
+// A new connection has to parse and plan every statement again.
+const IDLE_TIMEOUT_MS = 5 * 60_000;
 const MAX_PREPARED_STATEMENT_COUNT = 1000;
 const MAX_PREPARED_PARAMETER_COUNT = 100;
 
@@ -68,7 +70,11 @@ export async function connectDatabase(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    keepAlive: true,
     max: POOL_SIZE,
+    // JIT compilation takes longer than any of the server's statements.
+    options: '-c jit=off',
     types: createTypeParsers(),
   });
   // Without these listeners, a lost connection ends the process. The pool repeats a client's error.

@@ -7,8 +7,14 @@ export interface StoreLock {
   transaction: ServerDatabase;
   storeId: string;
   storeEpoch: string;
-  /** The version of every row that the transaction writes. */
+  /** The version of every row that the lock's holder writes. */
   version: number;
+}
+
+interface LockOptions {
+  originSessionId?: string;
+  /** The number of consecutive versions to reserve. The returned lock has the first one. */
+  versionCount?: number;
 }
 
 /**
@@ -18,16 +24,21 @@ export interface StoreLock {
 export async function lockStore(
   transaction: ServerDatabase,
   storeId: string,
-  originSessionId = '',
+  { originSessionId = '', versionCount = 1 }: LockOptions = {},
 ): Promise<StoreLock> {
   const {
     rows: [store],
   } = await sql<{ version: number; epoch: string }>`
-    update store set version = version + 1 where id = ${storeId}
+    update store set version = version + ${versionCount} where id = ${storeId}
     returning version, epoch, pg_notify(${CHANGE_CHANNEL}, ${`${storeId} ${originSessionId}`})
   `.execute(transaction);
   if (!store) {
     throw createNotMemberError(storeId);
   }
-  return { transaction, storeId, storeEpoch: store.epoch, version: store.version };
+  return {
+    transaction,
+    storeId,
+    storeEpoch: store.epoch,
+    version: store.version - versionCount + 1,
+  };
 }

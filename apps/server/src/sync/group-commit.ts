@@ -1,0 +1,122 @@
+import { DomainError, type Membership, type MutationOutcome } from '@phone-shop/domain';
+import type { ServerDatabase } from '../database/tables';
+import { getMembershipOrThrow } from '../memberships/membership-records';
+import type { MembershipStatus } from '../memberships/tables';
+import { loadOutcomes, saveOutcomes } from './mutation-outcomes';
+import { lockStore, type StoreLock } from './store-lock';
+
+const MAX_GROUP_SIZE = 32;
+
+export interface WriteScope {
+  /** Each request of a group has a `version` of its own. */
+  lock: StoreLock;
+  /** The caller's current or former membership, read under the lock. */
+  member: Membership & { status: MembershipStatus };
+  /** The outcomes of processed mutations, by id. The request adds its own, which are then saved. */
+  outcomes: Map<string, MutationOutcome>;
+}
+
+export interface WriteRequest<Result> {
+  storeId: string;
+  userId: string;
+  /** The session whose long poll need not wake. */
+  originSessionId?: string;
+  mutationIds: string[];
+  /** Runs again after a rollback, so it must have no effect outside the transaction. */
+  applyWrites(scope: WriteScope): Promise<Result>;
+}
+
+interface QueuedRequest extends WriteRequest<unknown> {
+  resolve(result: unknown): void;
+  reject(error: unknown): void;
+}
+
+/** A store has a queue only while one of its groups is running. */
+const queuesByDatabase = new WeakMap<ServerDatabase, Map<string, QueuedRequest[]>>();
+
+async function applyGroup(
+  transaction: ServerDatabase,
+  storeId: string,
+  group: QueuedRequest[],
+): Promise<unknown[]> {
+  const originSessionId = group.length === 1 ? group[0]?.originSessionId : undefined;
+  const groupLock = await lockStore(transaction, storeId, {
+    originSessionId,
+    versionCount: group.length,
+  });
+  const savedOutcomes = await loadOutcomes(
+    groupLock,
+    group.flatMap(({ mutationIds }) => mutationIds),
+  );
+  const outcomes = new Map(savedOutcomes);
+  const membersByUserId = new Map<string, WriteScope['member']>();
+
+  const results: unknown[] = [];
+  for (const [index, request] of group.entries()) {
+    const { userId } = request;
+    const member =
+      membersByUserId.get(userId) ?? (await getMembershipOrThrow(transaction, storeId, userId));
+    membersByUserId.set(userId, member);
+    const lock = { ...groupLock, version: groupLock.version + index };
+    results.push(await request.applyWrites({ lock, member, outcomes }));
+  }
+
+  const newOutcomes = [...outcomes.values()].filter(
+    ({ mutationId }) => !savedOutcomes.has(mutationId),
+  );
+  await saveOutcomes(groupLock, newOutcomes);
+  return results;
+}
+
+/** Settles every request after the commit. If the group fails, each request runs again alone. */
+async function commitGroup(
+  database: ServerDatabase,
+  storeId: string,
+  group: QueuedRequest[],
+): Promise<void> {
+  try {
+    const results = await database
+      .transaction()
+      .execute((transaction) => applyGroup(transaction, storeId, group));
+    group.forEach((request, index) => request.resolve(results[index]));
+  } catch (error) {
+    const isUnavailable = error instanceof DomainError && error.code === 'SERVICE_UNAVAILABLE';
+    if (group.length === 1 || isUnavailable) {
+      group.forEach((request) => request.reject(error));
+      return;
+    }
+    for (const request of group) {
+      await commitGroup(database, storeId, [request]);
+    }
+  }
+}
+
+async function enqueueRequest(database: ServerDatabase, request: QueuedRequest): Promise<void> {
+  const queues = queuesByDatabase.get(database) ?? new Map<string, QueuedRequest[]>();
+  queuesByDatabase.set(database, queues);
+  const activeQueue = queues.get(request.storeId);
+  if (activeQueue) {
+    activeQueue.push(request);
+    return;
+  }
+
+  const queue = [request];
+  queues.set(request.storeId, queue);
+  while (queue.length > 0) {
+    await commitGroup(database, request.storeId, queue.splice(0, MAX_GROUP_SIZE));
+  }
+  queues.delete(request.storeId);
+}
+
+/**
+ * Runs `request` under the store lock. Requests that arrive during a store's transaction share its
+ * next one, so they take one lock, one connection and one commit.
+ */
+export function commitWrites<Result>(
+  database: ServerDatabase,
+  request: WriteRequest<Result>,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    void enqueueRequest(database, { ...request, resolve, reject });
+  });
+}
