@@ -27,12 +27,14 @@ export async function createDevServer(
 ): Promise<DevServer> {
   const config = readServerConfig({
     APP_SECRET: 'development-secret-never-for-production',
+    // In development and in tests, every user signs in from the same client address.
+    MAX_SIGN_IN_REQUESTS_PER_HOUR: '1000000',
     ...environment,
   });
   await createDatabaseIfAbsent(config.databaseUrl);
 
   const inbox: Inbox = [];
-  const logger = createLogger(environment.LOG_LEVEL ?? 'info');
+  const logger = createLogger(config.logLevel);
   const server = await createServer(config, {
     clock: systemClock,
     logger,

@@ -2,6 +2,8 @@ import { createUnreachableDatabaseError } from '@phone-shop/server';
 import pg from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/phone_shop';
+// duplicate_database and unique_violation: a concurrent process created the database first.
+const DUPLICATE_DATABASE_SQLSTATES = ['42P04', '23505'];
 
 export function getDatabaseUrl(): string {
   return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
@@ -33,6 +35,12 @@ export async function runMaintenanceQuery<Row extends pg.QueryResultRow>(
   return rows;
 }
 
+function ignoreDuplicateDatabase(error: unknown): void {
+  if (!DUPLICATE_DATABASE_SQLSTATES.includes((error as pg.DatabaseError).code ?? '')) {
+    throw error;
+  }
+}
+
 export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void> {
   const databases = await runMaintenanceQuery<{ datname: string }>(
     databaseUrl,
@@ -43,6 +51,6 @@ export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void>
     await runMaintenanceQuery(
       databaseUrl,
       `create database ${pg.escapeIdentifier(databaseName)} encoding 'UTF8' template template0`,
-    );
+    ).catch(ignoreDuplicateDatabase);
   }
 }

@@ -1,5 +1,5 @@
 import { networkInterfaces } from 'node:os';
-import { runProcess } from '@phone-shop/server';
+import { closeOnSignal, runProcess } from '@phone-shop/server';
 import { DEMO_OWNER, DEMO_STAFF } from '../demo/members';
 import { seedDemoData } from '../demo/seed-demo-data';
 import { createDevServer } from './create-dev-server';
@@ -22,6 +22,7 @@ await runProcess(async () => {
     DATABASE_URL: getDatabaseUrl(),
   });
   await seedDemoData(server);
+  closeOnSignal(server.app);
   await server.app.listen({ host: server.context.config.host, port: server.context.config.port });
 
   console.log(`
@@ -29,5 +30,4 @@ await runProcess(async () => {
   Dev inbox  http://localhost:${port}/dev/inbox
   Sign in as ${DEMO_OWNER.email} or ${DEMO_STAFF.email}. The code appears here and in the inbox.
 `);
-  return server.app;
 });

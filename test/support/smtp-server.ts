@@ -3,8 +3,8 @@ import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
-/** Starts a real SMTP server on loopback, and returns the variables that point a mailer at it. */
-export async function startSmtpServer() {
+/** Opens a real SMTP server on loopback, and returns the variables that point a mailer at it. */
+export async function openSmtpServer() {
   const mails: ParsedMail[] = [];
   const server = new SMTPServer({
     authOptional: true,
@@ -16,7 +16,6 @@ export async function startSmtpServer() {
     },
   });
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
-  onTestFinished(() => new Promise<void>((resolve) => server.close(resolve)));
 
   const { port } = server.server.address() as AddressInfo;
   return {
@@ -27,5 +26,13 @@ export async function startSmtpServer() {
       SMTP_REQUIRE_TLS: 'false',
       MAIL_FROM: 'shop@example.com',
     },
+    close: () => new Promise<void>((resolve) => server.close(resolve)),
   };
+}
+
+/** Opens an SMTP server for one test. */
+export async function startSmtpServer() {
+  const server = await openSmtpServer();
+  onTestFinished(server.close);
+  return server;
 }

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { inject, onTestFinished } from 'vitest';
 import { getTestDatabaseUrl } from './databases';
 import { startServer, type ServerOptions } from './start-server';
@@ -6,7 +7,12 @@ export function getWorkerDatabaseUrl() {
   return getTestDatabaseUrl(`${inject('databasePrefix')}_${process.env.VITEST_POOL_ID}`);
 }
 
-function createFakeClock() {
+/** Names a database that no other test uses. The test run drops it at its end. */
+export function createUniqueDatabaseUrl() {
+  return getTestDatabaseUrl(`${inject('databasePrefix')}_${randomBytes(4).toString('hex')}`);
+}
+
+export function createFakeClock() {
   let offsetMs = 0;
   return {
     getNow: () => new Date(Date.now() + offsetMs),

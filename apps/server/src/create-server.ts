@@ -15,12 +15,15 @@ import { registerGracefulShutdown } from './graceful-shutdown';
 import { registerImportRoutes } from './imports/routes';
 import { startJobRunner } from './jobs/start-job-runner';
 import { registerPublicPageRoutes } from './public-page/routes';
+import { logResponse, requireJsonBody } from './request-hooks';
 import type { ServerContext } from './server-context';
 import type { ServerServices } from './services';
 import { ChangeListener } from './sync/change-listener';
 
 // Below this size, compression costs more time than the transfer that it saves.
 const COMPRESSION_THRESHOLD_BYTES = 32 * 1024;
+// Long enough to receive the largest file over a slow mobile connection.
+const REQUEST_TIMEOUT_MS = 5 * 60_000;
 
 export interface Server {
   app: FastifyInstance;
@@ -33,7 +36,7 @@ export async function createServer(
   services: ServerServices,
 ): Promise<Server> {
   const database = await connectDatabase(config.databaseUrl, services.logger);
-  await migrateDatabase(database);
+  await migrateDatabase(database, config.databaseUrl);
   const changeListener = new ChangeListener(config.databaseUrl, services.logger);
   await changeListener.connect();
   const context: ServerContext = { ...services, config, database, changeListener };
@@ -42,9 +45,10 @@ export async function createServer(
   const loggerInstance: FastifyBaseLogger = services.logger;
   const app = Fastify({
     loggerInstance,
-    // A query's URL holds its input, which can be a customer's name or phone number.
+    // `logResponse` replaces Fastify's request log, which includes the query string.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_REQUEST_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: (_address, hopIndex) => hopIndex < config.trustedProxyCount,
   });
   registerGracefulShutdown(app);
@@ -63,12 +67,17 @@ export async function createServer(
     globalDecompression: false,
   });
   registerErrorHandler(app);
+  app.addHook('onResponse', logResponse);
 
   app.get('/health', async () => {
     await sql`select 1`.execute(database);
     return { status: 'ok' };
   });
-  registerApi(app, context);
+  app.register((scope, _options, done) => {
+    scope.addHook('onRequest', requireJsonBody);
+    registerApi(scope, context);
+    done();
+  });
   registerDocumentRoutes(app, context);
   registerPublicPageRoutes(app, context);
   registerImportRoutes(app, context);

@@ -5,7 +5,7 @@ export { createSession, type Credentials } from './auth/sessions';
 export { readServerConfig, type ServerConfig } from './config';
 export { createServer, type Server } from './create-server';
 export { createUnreachableDatabaseError } from './database/connect-database';
-export { runProcess } from './run-process';
+export { closeOnSignal, runProcess } from './run-process';
 export type { ServerContext } from './server-context';
 export type * from './services';
 export type * from './sms-confirmations/sms-sender';

@@ -44,4 +44,7 @@ export function registerErrorHandler(app: FastifyInstance): void {
     }
     return reply.code(body.data.httpStatus).send({ error: body });
   });
+  app.setNotFoundHandler({ preHandler: app.rateLimit() }, () => {
+    throw new DomainError('NOT_FOUND', 'No route matches the method and the path');
+  });
 }

@@ -1,5 +1,11 @@
-import { createHash, randomBytes } from 'node:crypto';
-import { DomainError, MAX_NAME_LENGTH, type Language, type Timestamp } from '@phone-shop/domain';
+import { createHash, createHmac, randomBytes, randomUUID } from 'node:crypto';
+import {
+  deriveId,
+  DomainError,
+  MAX_NAME_LENGTH,
+  type Language,
+  type Timestamp,
+} from '@phone-shop/domain';
 import type { ServerContext } from '../server-context';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -26,6 +32,21 @@ function getSessionExpiry(server: ServerContext): Timestamp {
   return new Date(server.clock.getNow().getTime() + SESSION_LIFETIME_MS).toISOString();
 }
 
+/**
+ * A phone's replica belongs to a user id. Deriving the id from the address lets a user whose account
+ * is missing from a restored backup reopen that replica. A deleted account keeps its id.
+ */
+async function createUserId({ config, database }: ServerContext, email: string): Promise<string> {
+  const digest = createHmac('sha256', config.secret).update(`user-id:${email}`).digest('hex');
+  const id = deriveId(digest, 'user');
+  const user = await database
+    .selectFrom('user')
+    .select('id')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return user ? randomUUID() : id;
+}
+
 /** Starts a session for a verified address, creating the user at the first sign-in. */
 export async function createSession(
   server: ServerContext,
@@ -36,7 +57,13 @@ export async function createSession(
   const defaultName = email.slice(0, Math.min(email.indexOf('@'), MAX_NAME_LENGTH));
   const user = await server.database
     .insertInto('user')
-    .values({ email, name: defaultName, language, createdAt })
+    .values({
+      id: await createUserId(server, email),
+      email,
+      name: defaultName,
+      language,
+      createdAt,
+    })
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ language }))
     .returning(['id', 'authId'])
     .executeTakeFirstOrThrow();

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { ServerDatabase } from '../database/tables';
 import type { ServerContext } from '../server-context';
 import { checkCode, issueCode, type OneTimeCodeState } from './one-time-code';
+import { ATTEMPT_LIMIT, CODE_LIMIT, consumeLimit, resetAddressLimits } from './sign-in-limits';
 import { createSignInMail } from './sign-in-mail';
 
 // An advisory lock, unlike FOR UPDATE, also serializes requests for an address that has no row.
@@ -29,6 +30,7 @@ export async function sendSignInCode(
     const isResend =
       previous !== undefined && previous.expiresAt > server.clock.getNow().toISOString();
     const { code, state } = issueCode(server, email, isResend ? previous : undefined);
+    await consumeLimit(server, transaction, CODE_LIMIT, email);
     await transaction
       .insertInto('signInCode')
       .values({ email, ...state })
@@ -59,6 +61,7 @@ export async function consumeSignInCode(
     if (!state) {
       return 'CODE_EXPIRED';
     }
+    await consumeLimit(server, transaction, ATTEMPT_LIMIT, email);
     const errorCode = checkCode(server, email, state, code);
     if (errorCode) {
       await transaction
@@ -68,6 +71,7 @@ export async function consumeSignInCode(
         .execute();
     } else {
       await transaction.deleteFrom('signInCode').where('email', '=', email).execute();
+      await resetAddressLimits(server, transaction, email);
     }
     return errorCode;
   });

@@ -10,7 +10,14 @@ interface SessionRow {
   expiresAt: Timestamp;
 }
 
+interface SignInCounterRow {
+  key: string;
+  useCount: number;
+  expiresAt: Timestamp;
+}
+
 export interface AuthTables {
   session: SessionRow;
   signInCode: OneTimeCodeState & { email: string };
+  signInCounter: SignInCounterRow;
 }

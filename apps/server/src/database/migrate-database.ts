@@ -1,3 +1,4 @@
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import { MIGRATIONS } from '../migrations';
@@ -11,8 +12,7 @@ function createMigration(migrationSql: string): Migration {
   };
 }
 
-/** Kysely holds an advisory lock while migrating, so processes may start concurrently. */
-export async function migrateDatabase(database: ServerDatabase): Promise<void> {
+async function migrateTables(database: ServerDatabase): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, migrationSql]) => [name, createMigration(migrationSql)]),
   );
@@ -24,4 +24,16 @@ export async function migrateDatabase(database: ServerDatabase): Promise<void> {
   if (error) {
     throw new Error('Database migration failed', { cause: error });
   }
+}
+
+/**
+ * Safe when processes start together. Kysely and the job queue both create their migration tables
+ * before they take a lock, so one advisory lock, held on a separate connection, covers both.
+ */
+export function migrateDatabase(database: ServerDatabase, databaseUrl: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await sql`select pg_advisory_xact_lock(hashtextextended('migrations', 0))`.execute(transaction);
+    await migrateJobQueue({ connectionString: databaseUrl });
+    await migrateTables(database);
+  });
 }

@@ -1,36 +1,72 @@
-import { Logger, parseCronItems, run, type TaskList } from 'graphile-worker';
+import { once } from 'node:events';
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { authJobs } from '../auth/jobs';
 import { documentJobs } from '../documents/jobs';
+import { importJobs } from '../imports/jobs';
 import { membershipJobs } from '../memberships/jobs';
 import { notificationJobs } from '../notifications/jobs';
 import type { ServerContext } from '../server-context';
 import type { Job } from './job';
+import { startWorkerPool, type WorkerPool } from './start-worker-pool';
 
-const CONCURRENCY = 4;
+const RESTART_DELAY_MS = 500;
+
+const JOBS: Job<unknown>[] = [
+  ...authJobs,
+  ...documentJobs,
+  ...importJobs,
+  ...membershipJobs,
+  ...notificationJobs,
+];
 
 export interface JobRunner {
   stop(): Promise<void>;
 }
 
-export function startJobRunner(server: ServerContext): Promise<JobRunner> {
-  const jobs: Job<unknown>[] = [...documentJobs, ...membershipJobs, ...notificationJobs];
-  const taskList: TaskList = {};
-  for (const job of jobs) {
-    taskList[job.name] = (payload) => job.runJob(server, payload);
+/** Retries until PostgreSQL is available. Returns null once `stopSignal` is aborted. */
+async function replaceWorkerPool(
+  server: ServerContext,
+  { poolId }: WorkerPool,
+  stopSignal: AbortSignal,
+): Promise<WorkerPool | null> {
+  while (!stopSignal.aborted) {
+    try {
+      // The jobs that the pool was running would otherwise stay locked for four hours.
+      await sql`select graphile_worker.force_unlock_workers(${[poolId]})`.execute(server.database);
+      return await startWorkerPool(server, JOBS);
+    } catch (err) {
+      server.logger.warn({ err }, 'Restart of the worker pool failed');
+      await waitForTimeout(RESTART_DELAY_MS);
+    }
   }
-  const cronItems = jobs.flatMap(({ name, cronSchedule }) =>
-    cronSchedule ? [{ task: name, match: cronSchedule }] : [],
-  );
-  // The metadata argument is dropped because it holds the job's payload.
-  const logger = new Logger(() => (level: string, message) => {
-    server.logger[level === 'error' ? 'error' : 'debug'](message);
-  });
-  return run({
-    connectionString: server.config.databaseUrl,
-    concurrency: CONCURRENCY,
-    maxPoolSize: CONCURRENCY,
-    noHandleSignals: true,
-    parsedCronItems: parseCronItems(cronItems),
-    taskList,
-    logger,
-  });
+  return null;
+}
+
+/** A pool shuts itself down when it cannot record a job's result, as in a database outage. */
+async function superviseWorkerPool(
+  server: ServerContext,
+  firstPool: WorkerPool,
+  stopSignal: AbortSignal,
+): Promise<void> {
+  const stopRequest = once(stopSignal, 'abort');
+  let pool: WorkerPool | null = firstPool;
+  while (pool) {
+    await Promise.race([pool.runner.promise, stopRequest]);
+    // `stop` rejects if the runner has already stopped.
+    await pool.runner.stop().catch(() => undefined);
+    pool = await replaceWorkerPool(server, pool, stopSignal);
+  }
+}
+
+export async function startJobRunner(server: ServerContext): Promise<JobRunner> {
+  const stopController = new AbortController();
+  const pool = await startWorkerPool(server, JOBS);
+  const supervision = superviseWorkerPool(server, pool, stopController.signal);
+  return {
+    stop() {
+      stopController.abort();
+      return supervision;
+    },
+  };
 }

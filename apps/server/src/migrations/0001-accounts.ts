@@ -20,6 +20,12 @@ export const accountsSql = `
     "expiresAt" timestamptz not null
   );
 
+  create table "signInCounter" (
+    key text primary key,
+    "useCount" integer not null,
+    "expiresAt" timestamptz not null
+  );
+
   create table session (
     id uuid primary key default gen_random_uuid(),
     "tokenHash" text not null unique,

@@ -7,6 +7,9 @@ export const CHANGE_CHANNEL = 'changes';
 
 const BROADCAST_EVENT = 'broadcast';
 const RECONNECT_DELAY_MS = 500;
+const CONNECTION_TIMEOUT_MS = 5000;
+// The connection sends nothing, so only TCP keep-alive detects a peer that vanished.
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** Holds the process's one `LISTEN` connection and dispatches its notifications. */
 export class ChangeListener {
@@ -23,7 +26,12 @@ export class ChangeListener {
   }
 
   async connect(): Promise<void> {
-    const client = new pg.Client({ connectionString: this.databaseUrl, keepAlive: true });
+    const client = new pg.Client({
+      connectionString: this.databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    });
     this.client = client;
     client.on('notification', ({ payload = '' }) => {
       const [id = '', originSessionId] = payload.split(' ');

@@ -14,6 +14,15 @@ import { waitForChange } from './wait-for-change';
 
 const MAX_WATCHED_STORE_COUNT = 200;
 const MAX_TABLE_COUNT = 100;
+const MAX_INPUT_DEPTH = 16;
+
+// A rejected input is stored as JSON, and serializing unbounded nesting overflows the stack.
+function isWithinDepth(value: unknown, maxDepth: number): boolean {
+  if (typeof value !== 'object' || value === null) {
+    return true;
+  }
+  return maxDepth > 0 && Object.values(value).every((item) => isWithinDepth(item, maxDepth - 1));
+}
 
 const versionSchema = number().integer().min(0).max(Number.MAX_SAFE_INTEGER).required();
 const epochSchema = createTextSchema(200);
@@ -25,7 +34,9 @@ const pushSchema = object({
     object({
       id: idSchema.required(),
       name: nameSchema.required(),
-      input: mixed().nullable(),
+      input: mixed()
+        .nullable()
+        .test('depth', (input) => isWithinDepth(input, MAX_INPUT_DEPTH)),
       occurredAt: timestampSchema.required(),
     }).required(),
   )
@@ -86,5 +97,5 @@ export const syncRouter = createRouter({
 
   waitForChange: signedInProcedure
     .input(createParser(waitForChangeSchema))
-    .query(({ ctx, input }) => waitForChange(ctx.server, ctx.session, input)),
+    .query(({ ctx, input, signal }) => waitForChange(ctx.server, ctx.session, input, signal)),
 });

@@ -37,8 +37,12 @@ export async function waitForChange(
   server: ServerContext,
   session: Session,
   request: WaitForChangeRequest,
+  disconnectSignal: AbortSignal | undefined,
 ): Promise<WaitForChangeResponse> {
   const wakeController = new AbortController();
+  disconnectSignal?.addEventListener('abort', () => wakeController.abort());
+  const isCancelled = (): boolean =>
+    server.changeListener.isClosed || disconnectSignal?.aborted === true;
   const watchedIds = [session.userId, ...request.stores.map(({ storeId }) => storeId)];
   // Subscribing before the first check leaves no interval in which a change is missed.
   const unsubscribe = server.changeListener.subscribe(watchedIds, (originSessionId) => {
@@ -49,19 +53,13 @@ export async function waitForChange(
 
   try {
     const changes = await findChanges(server, session.userId, request);
-    if (
-      changes.isAccountChanged ||
-      changes.changedStoreIds.length > 0 ||
-      server.changeListener.isClosed
-    ) {
+    if (changes.isAccountChanged || changes.changedStoreIds.length > 0 || isCancelled()) {
       return changes;
     }
     const isWoken = await waitForTimeout(LONG_POLL_TIMEOUT_MS, false, {
       signal: wakeController.signal,
     }).catch(() => true);
-    return isWoken && !server.changeListener.isClosed
-      ? await findChanges(server, session.userId, request)
-      : changes;
+    return isWoken && !isCancelled() ? await findChanges(server, session.userId, request) : changes;
   } finally {
     unsubscribe();
   }
