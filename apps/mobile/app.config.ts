@@ -1,8 +1,36 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidColorsNight, withAndroidStyles } from 'expo/config-plugins';
 import englishText from './locales/en.json';
 
 const APPLICATION_ID = 'com.phoneshop.inventory';
 const ACCENT_COLOR = '#2450E6';
+const DARK_ACCENT_COLOR = '#86A2FF';
+
+// A release build crashes at launch without the URL, and both platforms block plain HTTP.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+if (process.env.EAS_BUILD_PROFILE === 'production' && !apiUrl.startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL=${apiUrl} must be an https:// URL in a production build`);
+}
+
+/** Replaces AppCompat's teal in alerts, the date picker and text selection. */
+function withAndroidAccentColor(baseConfig: ExpoConfig): ExpoConfig {
+  const styledConfig = withAndroidStyles(baseConfig, (styles) => ({
+    ...styles,
+    modResults: AndroidConfig.Styles.assignStylesValue(styles.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/colorPrimary',
+    }),
+  }));
+  return withAndroidColorsNight(styledConfig, (colors) => ({
+    ...colors,
+    modResults: AndroidConfig.Colors.assignColorValue(colors.modResults, {
+      name: 'colorPrimary',
+      value: DARK_ACCENT_COLOR,
+    }),
+  }));
+}
 
 const config: ExpoConfig = {
   name: 'Phone Shop',
@@ -29,7 +57,11 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: ACCENT_COLOR,
     },
+    // The template and the libraries declare these for features that the app does not use.
     blockedPermissions: [
+      'android.permission.CHANGE_NETWORK_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
@@ -60,4 +92,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withAndroidAccentColor(config);

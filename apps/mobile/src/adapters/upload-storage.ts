@@ -27,10 +27,7 @@ function getFile(name: string): File {
   return new File(Paths.document, 'uploads', name);
 }
 
-/**
- * iOS backs up the document directory, and may purge the directories that it does not back up.
- * The files are therefore encrypted with a key that never leaves this phone.
- */
+/** A queued file can be a photo of an ID, so it is encrypted with a key that stays on this phone. */
 export const encryptedUploadStorage: UploadStorage = {
   async writeFile(name, bytes) {
     const sealedData = await aesEncryptAsync(bytes, await getEncryptionKey());
