@@ -1,12 +1,14 @@
 import { concurrently } from 'concurrently';
+import { getLocalNetworkAddress } from './local-network-address';
 
+const METRO_PORT = 8081;
 const PREVIEW_PORT = 8082;
 
 const expoEnvironment = { EXPO_PUBLIC_API_PORT: process.env.PORT ?? '3000' };
 
 console.log(`
   Preview    http://localhost:${PREVIEW_PORT}
-  Metro      http://localhost:8081 (for a development build on a phone)
+  Metro      http://${getLocalNetworkAddress()}:${METRO_PORT} (enter this URL in a development build)
 `);
 
 const { result } = concurrently(
@@ -14,7 +16,7 @@ const { result } = concurrently(
     { name: 'api', command: 'npm run --silent dev:server' },
     {
       name: 'metro',
-      command: 'npm run --silent expo --workspace apps/mobile -- start --dev-client --port 8081',
+      command: `npm run --silent expo --workspace apps/mobile -- start --dev-client --port ${METRO_PORT}`,
       env: expoEnvironment,
     },
     {

@@ -19,20 +19,25 @@ function toPlainDate(date: Date): PlainDate {
   return dayjs(date).format('YYYY-MM-DD');
 }
 
-function AndroidDatePicker({ value, onClose }: DatePickerProps): ReactNode {
+export function AndroidDatePicker({ value, onClose }: DatePickerProps): ReactNode {
+  const { t } = useTranslation();
   const handleClose = useEffectEvent(onClose);
   useEffect(() => {
     DateTimePickerAndroid.open({
       value: toLocalDate(value),
       firstDayOfWeek: MONDAY,
+      positiveButton: { label: t('common.done') },
+      negativeButton: { label: t('common.cancel') },
       onValueChange: (_event, date) => handleClose(toPlainDate(date)),
       onDismiss: () => handleClose(null),
+      onError: () => handleClose(null),
     });
-  }, [value]);
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, [value, t]);
   return null;
 }
 
-function IosDatePicker({ title, value, onClose }: DatePickerProps): ReactNode {
+export function IosDatePicker({ title, value, onClose }: DatePickerProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { colors, scheme } = useTheme();
   const [date, setDate] = useState(value);

@@ -31,6 +31,9 @@ function uploadFile({
   signal,
   onProgress,
 }: FileUploadRequest): ReturnType<FileServices['uploadFile']> {
+  if (signal.aborted) {
+    return Promise.reject(new Error('signal was aborted before the upload started'));
+  }
   const request = new XMLHttpRequest();
   const abortRequest = (): void => request.abort();
   request.open('PUT', url);

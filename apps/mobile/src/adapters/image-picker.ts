@@ -1,6 +1,7 @@
 import { MAX_IMAGE_SIDE_PIXELS } from '@phone-shop/domain';
 import { toByteArray } from 'base64-js';
 import { Directory } from 'expo-file-system';
+import { t } from 'i18next';
 import ImagePicker, { type Image, type PickerErrorCode } from 'react-native-image-crop-picker';
 import type { FileServices } from '../services';
 
@@ -20,6 +21,20 @@ const ANDROID_APP_DIRECTORY_PATTERN = /^file:\/\/.*\/Android\/data\/[^/]+/;
 // The camera's original, the compressed copy and the gallery copy, which `clean()` leaves behind.
 const ANDROID_PICKER_DIRECTORIES = ['files/Pictures', 'cache/temp'];
 
+async function openPicker(source: 'camera' | 'gallery'): Promise<Image[]> {
+  if (source === 'camera') {
+    return [await ImagePicker.openCamera(PICKER_OPTIONS)];
+  }
+  return ImagePicker.openPicker({
+    ...PICKER_OPTIONS,
+    multiple: true,
+    maxFiles: MAX_SELECTION_COUNT,
+    loadingLabelText: t('common.loading'),
+    // The iOS picker has no Turkish text for the count.
+    showsSelectedCount: false,
+  });
+}
+
 async function deletePickerFiles(images: Image[]): Promise<void> {
   const appDirectoryUri = images[0]?.path.match(ANDROID_APP_DIRECTORY_PATTERN)?.[0];
   if (appDirectoryUri) {
@@ -32,14 +47,7 @@ async function deletePickerFiles(images: Image[]): Promise<void> {
 
 export const pickImages: FileServices['pickImages'] = async (source) => {
   try {
-    const images =
-      source === 'camera'
-        ? [await ImagePicker.openCamera(PICKER_OPTIONS)]
-        : await ImagePicker.openPicker({
-            ...PICKER_OPTIONS,
-            multiple: true,
-            maxFiles: MAX_SELECTION_COUNT,
-          });
+    const images = await openPicker(source);
     await deletePickerFiles(images);
     return images.flatMap(({ data }) => (data ? [toByteArray(data)] : []));
   } catch (error) {

@@ -1,3 +1,7 @@
+import type { ThemePreference } from '@phone-shop/domain';
+
+export type { ThemePreference };
+
 export type PermissionKind = 'camera' | 'notifications';
 
 /** `denied` can be requested again. `blocked` can change only in the system settings. */
@@ -11,13 +15,11 @@ export interface Permissions {
 
 export type HapticPattern = 'selection' | 'impact' | 'success' | 'warning' | 'error';
 
-export type ThemePreference = 'system' | 'light' | 'dark';
-
 export interface Network {
   /** The origin of the server, without a trailing slash. */
   apiUrl: string;
   fetch: (url: string, init?: RequestInit) => Promise<Response>;
-  /** Returns the unsubscriber. */
+  /** Reports each connection, disconnection and change of network type. Returns the unsubscriber. */
   subscribeToConnectivity(listener: (isConnected: boolean) => void): () => void;
 }
 
