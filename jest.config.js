@@ -16,7 +16,14 @@ const TRANSFORMED_PACKAGES = [
 
 function createProject({ watchPlugins: _watchPlugins, ...preset }) {
   const [transformer, babelOptions] = preset.transform['\\.[jt]sx?$'];
-  const babelTransform = [transformer, { ...babelOptions, presets: ['babel-preset-expo'] }];
+  const babelTransform = [
+    transformer,
+    {
+      ...babelOptions,
+      presets: ['babel-preset-expo'],
+      plugins: ['./test/native/support/require-context-plugin.cjs'],
+    },
+  ];
   return {
     ...preset,
     roots: ['<rootDir>/test/native'],
