@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { getDeviceName } from '@phone-shop/domain';
 import Papa from 'papaparse';
-import { listCatalogModels } from '../src/catalog';
+import { getCatalogModel, listCatalogModels } from '../src/catalog';
 
 export interface AccuracyCase {
   group: string;
@@ -34,6 +34,20 @@ function toLabelKey(fullName: string): string {
     .replace(/^(xiaomi|huawei|oppo) +(?=redmi|poco|honor|realme)/, '')
     .replaceAll('+', 'plus')
     .replace(/[^\p{L}\d]/gu, '');
+}
+
+function removeNetworkAndSimWords(fullName: string): string {
+  return fullName.replace(/\b([45]G|LTE|Duos|Dual( SIM)?|DS)\b/gi, '');
+}
+
+/** True if `text` is the catalog model's name apart from words such as "5G" and "Duos". */
+export function isNetworkOrSimVariant(text: string, catalogModelId: string): boolean {
+  const catalogModel = getCatalogModel(catalogModelId);
+  if (!catalogModel) {
+    return false;
+  }
+  const name = getDeviceName({ brand: catalogModel.brand, modelText: catalogModel.model });
+  return toLabelKey(removeNetworkAndSimWords(text)) === toLabelKey(removeNetworkAndSimWords(name));
 }
 
 function getFullName(row: ReferenceRow): string {

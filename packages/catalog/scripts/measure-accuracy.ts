@@ -1,6 +1,11 @@
 import { parseArgs } from 'node:util';
 import { MIN_CONFIDENCE, resolveModel, type ModelCandidate } from '../src';
-import { readReferenceCases, readTypedCases, type AccuracyCase } from './accuracy-cases';
+import {
+  isNetworkOrSimVariant,
+  readReferenceCases,
+  readTypedCases,
+  type AccuracyCase,
+} from './accuracy-cases';
 
 const CONFIDENCE_BOUNDS = [0.9, 0.7, MIN_CONFIDENCE, 0];
 
@@ -49,12 +54,11 @@ const cases = values.tuning
   ? readReferenceCases(referencePath, 'tuning')
   : [...readReferenceCases(referencePath, 'held-out'), ...readTypedCases()];
 const outcomes = cases.map(runCase);
+const failures = outcomes.filter((outcome) => !isCorrect(outcome));
 
 // Failures of the held-out split are never printed, so that nobody tunes to them.
 if (values.tuning) {
-  for (const { group, text, expectedIds, candidate } of outcomes.filter(
-    (item) => !isCorrect(item),
-  )) {
+  for (const { group, text, expectedIds, candidate } of failures) {
     console.log(
       [group, text, expectedIds[0], candidate?.catalogModelId, candidate?.confidence].join(' | '),
     );
@@ -63,6 +67,12 @@ if (values.tuning) {
 for (const group of new Set(outcomes.map((outcome) => outcome.group))) {
   printRate(group, outcomes.filter((outcome) => outcome.group === group).map(isCorrect));
 }
+printRate(
+  'Confident answers for a missing name that differ only in a network or SIM word',
+  failures
+    .filter(({ expectedIds }) => expectedIds.length === 0)
+    .map(({ text, candidate }) => isNetworkOrSimVariant(text, candidate?.catalogModelId ?? '')),
+);
 for (const bound of CONFIDENCE_BOUNDS) {
   const bandOutcomes = outcomes.filter((outcome) => getConfidenceBound(outcome) === bound);
   printRate(

@@ -5,6 +5,8 @@ export interface Brand {
   parentWords?: string[];
   /** The score of an exact name in a text without a brand. It is higher for common brands. */
   unbrandedScore?: number;
+  /** The brand sells different devices as "X" and "X 5G", and the catalog may have only one. */
+  requiresNetwork?: boolean;
 }
 
 /** In catalog order. */
@@ -19,9 +21,9 @@ export const BRANDS: Record<string, Brand> = {
   Realme: { words: ['realme'] },
   Honor: { words: ['honor'], parentWords: ['huawei'] },
   Vivo: { words: ['vivo'] },
-  Tecno: { words: ['tecno'] },
-  Infinix: { words: ['infinix'] },
-  TCL: { words: ['tcl'] },
+  Tecno: { words: ['tecno'], requiresNetwork: true },
+  Infinix: { words: ['infinix'], requiresNetwork: true },
+  TCL: { words: ['tcl'], requiresNetwork: true },
   'General Mobile': { words: ['general', 'mobile', 'gm'] },
   Casper: { words: ['casper', 'via'] },
   Reeder: { words: ['reeder'] },

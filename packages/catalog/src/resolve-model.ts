@@ -70,9 +70,9 @@ function isAmbiguous([best, ...others]: ScoredEntry[]): boolean {
 /** Returns up to three catalog models for a registry text, a model code or a typed name. */
 export function resolveModel(text: string): ModelCandidate[] {
   const ranking = rankEntries(text).slice(0, MAX_CANDIDATE_COUNT);
-  const bestFactor = isAmbiguous(ranking) ? AMBIGUITY_FACTOR : 1;
-  return ranking.map(({ entry, score }, index) => ({
-    catalogModelId: entry.model.id,
-    confidence: Math.round(score * (index === 0 ? bestFactor : AMBIGUITY_FACTOR) * 100) / 100,
-  }));
+  return ranking.map(({ entry, score }, index) => {
+    const isUniqueBest = index === 0 && !isAmbiguous(ranking);
+    const confidence = isUniqueBest ? score : score * AMBIGUITY_FACTOR;
+    return { catalogModelId: entry.model.id, confidence: Math.round(confidence * 100) / 100 };
+  });
 }

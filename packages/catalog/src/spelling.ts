@@ -35,7 +35,7 @@ export const DESCRIPTIVE_WORDS = new Set(
   grafit uzay gece yarisi naturel renk black white gray grey silver gold rose blue green purple pink
   red orange yellow titanium graphite midnight starlight space natural sifir ikinci el temiz
   yenilenmis kutulu kutusuz faturali garantili hatasiz ciziksiz kayitli kayitsiz yurtdisi yurtici
-  tr yd pil batarya hafiza ram cep telefon telefonu akilli cihaz model new used refurbished
+  tr yd pil batarya hafiza ram cep telefon telefonu akilli cihaz model used refurbished
   smartphone dual duos sim ds cift hatli wifi wi fi gps cellular`.split(/\s+/),
 );
 
