@@ -48,6 +48,29 @@ it('refuses a pasted result for another IMEI', async () => {
   expect(screen.getByRole('radio', { name: 'Registered' })).not.toBeChecked();
 });
 
+it('keeps the chosen result when the typed model contains a status word', async () => {
+  await openRegistryCheck();
+  await pressControl('Record result');
+  await pressControl('Blocked', 'radio');
+
+  await fillField('Model in the registry', 'iPhone 13 yenilenmiş');
+
+  expect(await screen.findByDisplayValue('iPhone 13 yenilenmiş')).toBeVisible();
+  expect(screen.getByRole('radio', { name: 'Blocked' })).toBeChecked();
+});
+
+it('keeps a model picked from the catalog when the model text changes', async () => {
+  await openRegistryCheck();
+  await pressControl('Record result');
+  await pressControl('Pick from catalog');
+  await fillField('Brand or model', 's24 ultra');
+  await pressControl(/Galaxy S24 Ultra/);
+
+  await fillField('Model in the registry', 'SM-S928B');
+
+  expect(await screen.findByRole('radio', { name: /Galaxy S24 Ultra/ })).toBeChecked();
+});
+
 it('loads the page again after a failure', async () => {
   const phone = await openRegistryCheck({ isReachable: false });
   await screen.findByText("Couldn't load e-Devlet");
@@ -108,4 +131,17 @@ it("suggests an earlier device's model and price from the IMEI", async () => {
     /Apple iPhone 13/,
   );
   expect(await screen.findByText('Last bought for ₺12,000 · Today')).toBeVisible();
+});
+
+it('replaces the suggested model when the IMEI is corrected', async () => {
+  const owner = await createOwner(server);
+  await purchaseDevice(owner, { device: { imei: '350000000000006' } });
+  await purchaseDevice(owner, { device: { imei: '350000010000004', modelText: 'iPhone 15' } });
+  renderApp(createPhone(owner), `/devices/purchase?imei=${IMEI}`);
+  await screen.findByRole('button', { name: /Suggested from the IMEI/ });
+
+  await pressControl(/More details/);
+  await fillField('IMEI', '350000017390416');
+
+  expect(await screen.findByRole('button', { name: /Apple iPhone 15/ })).toBeVisible();
 });

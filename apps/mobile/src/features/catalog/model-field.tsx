@@ -26,7 +26,7 @@ function RecentModelChips({ onSelect }: { onSelect: (model: ModelChoice) => void
 
 interface ModelFieldProps extends ValueBinding<ModelChoice | null> {
   colour: string | null;
-  /** The device's valid IMEI, from which a model is suggested while `value` is null. */
+  /** The device's valid IMEI, from which a model is suggested until the user chooses one. */
   imei: string | null;
   /** Receives the suggested model in place of `onChange`, so that a form can stay unedited. */
   onSuggest?: (model: ModelChoice) => void;
@@ -50,10 +50,10 @@ export function ModelField({
   const isSuggested = value !== null && value.modelText === suggestion?.modelText;
 
   useEffect(() => {
-    if (suggestion && value === null) {
+    if (suggestion && !isSuggested) {
       onSuggest(suggestion);
     }
-  }, [suggestion, value, onSuggest]);
+  }, [suggestion, isSuggested, onSuggest]);
 
   function selectModel(model: ModelChoice): void {
     setIsChosenByUser(true);

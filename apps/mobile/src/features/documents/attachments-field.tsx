@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import XIcon from 'lucide-react-native/icons/x';
-import { memo, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ValueBinding } from '../../forms';
@@ -30,6 +30,16 @@ const AttachmentThumbnail = memo(function AttachmentThumbnail({
 
 export function AttachmentsField({ value, onChange }: ValueBinding<Attachment[]>): ReactNode {
   const { t } = useTranslation();
+  // Picked photos arrive only after they are resized, and `value` can change in the meantime.
+  const latestValue = useRef(value);
+  useEffect(() => {
+    latestValue.current = value;
+  }, [value]);
+
+  function addAttachments(attachments: Attachment[]): void {
+    onChange([...latestValue.current, ...attachments]);
+  }
+
   return (
     <Section title={t('documents.title')} detail={t('common.optional')}>
       {value.length > 0 && (
@@ -52,7 +62,7 @@ export function AttachmentsField({ value, onChange }: ValueBinding<Attachment[]>
           ))}
         </RowGroup>
       )}
-      <AttachButtons onPick={(attachments) => onChange([...value, ...attachments])} />
+      <AttachButtons onPick={addAttachments} />
     </Section>
   );
 }

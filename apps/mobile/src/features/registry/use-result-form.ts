@@ -83,8 +83,12 @@ export function useResultForm(
 
   function setModelText(modelText: string): void {
     form.setValue('modelText', modelText, EDIT_OPTIONS);
-    setMatches(null);
-    selectMatch(null);
+    // Unlike a match, a model picked from the catalog does not depend on the text.
+    const isModelPicked = matches?.[0]?.confidence === null;
+    if (!isModelPicked) {
+      setMatches(null);
+      selectMatch(null);
+    }
   }
 
   function pasteResult(text: string): void {
@@ -109,12 +113,17 @@ export function useResultForm(
     }
   }
 
-  /** The system's Paste command can put a whole result into the model field. */
+  /**
+   * The system's Paste command can put a whole result into the model field. A status word alone,
+   * as in a typed "iPhone 13 yenilenmiş", is model text and must not change the status.
+   */
   function changeModelText(text: string): void {
-    if (parseRegistryResult(text).status === null) {
-      setModelText(text);
-    } else {
+    const { status, modelText, imeis } = parseRegistryResult(text);
+    const isWholeResult = status !== null && (modelText !== null || imeis.length > 0);
+    if (isWholeResult) {
       pasteResult(text);
+    } else {
+      setModelText(text);
     }
   }
 
