@@ -26,7 +26,7 @@ import type { AppNotification } from './use-notifications';
 
 const DOT_DIAMETER = 10;
 
-const KIND_ICONS: Record<AppNotification['kind'], { icon: IconComponent; tone: Tone }> = {
+const KIND_APPEARANCES: Record<AppNotification['kind'], { icon: IconComponent; tone: Tone }> = {
   device_purchased: { icon: ArrowDownToLineIcon, tone: 'accent' },
   device_sold: { icon: TagIcon, tone: 'success' },
   record_deleted: { icon: TrashIcon, tone: 'neutral' },
@@ -61,7 +61,7 @@ export function NotificationRow({
   return (
     <RowFrame
       minHeight={sizes.row}
-      leading={<IconCircle {...KIND_ICONS[kind]} />}
+      leading={<IconCircle {...KIND_APPEARANCES[kind]} />}
       aria-label={joinDetails(!isRead && t('notifications.unread'), title, body, caption)}
       accessibilityActions={
         isRead ? [] : [{ name: 'markRead', label: t('notifications.markRead') }]

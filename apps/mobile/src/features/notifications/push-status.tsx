@@ -6,7 +6,6 @@ import { useAccount } from '../../data';
 import { useServices } from '../../services';
 import { Button, Card, Column, IconCircle, Notice, Row, Text } from '../../ui';
 import { usePermissionStatus } from '../scanner/use-permission-status';
-import { usePushRegistration } from './use-push-registration';
 
 /** Offers the notification permission, or explains why no push arrives. */
 export function PushStatus(): ReactNode {
@@ -14,8 +13,6 @@ export function PushStatus(): ReactNode {
   const { permissions } = useServices();
   const { isPushConfigured } = useAccount();
   const { status, requestPermission } = usePermissionStatus('notifications');
-  // `PushHandler` would see a permission granted here only at the next change of the app state.
-  usePushRegistration(status);
 
   if (!isPushConfigured) {
     return <Notice tone="neutral" icon={BellOffIcon} message={t('notifications.notConfigured')} />;

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useConnection, useCurrentStore } from '../../data';
 import { useRunAction } from '../../feedback';
-import { usePreference } from '../../state/app-stores';
 import { useShowToast } from '../../ui';
+import { useSelectStore } from '../stores/store-selection';
 import { getTargetPath } from './notification-target';
 
 /** Returns a function that selects the target's store and opens the target's screen. */
@@ -12,7 +12,7 @@ export function useOpenTarget(): (target: NotificationTarget) => Promise<void> {
   const { t } = useTranslation();
   const { syncClient } = useConnection();
   const currentStore = useCurrentStore();
-  const [, selectStore] = usePreference('selectedStoreId');
+  const selectStore = useSelectStore();
   const showToast = useShowToast();
   const runAction = useRunAction();
 

@@ -1,17 +1,19 @@
 import { useEffect } from 'react';
 import { useAccount, useConnection, useSyncState } from '../../data';
 import { useFormat } from '../../i18n';
-import { useServices, type PermissionStatus, type PushToken } from '../../services';
+import { useServices, type PushToken } from '../../services';
+import { usePermissionStatus } from '../scanner/use-permission-status';
 
 // The in-app list does not depend on a token, and the next launch or reconnection tries again.
 function ignoreFailure(): void {}
 
 /** Keeps this installation's token and language on the server while the permission is granted. */
-export function usePushRegistration(permissionStatus: PermissionStatus | null): void {
+export function usePushRegistration(): void {
   const { api } = useConnection();
   const { push } = useServices();
   const { isPushConfigured } = useAccount();
   const { language } = useFormat();
+  const permissionStatus = usePermissionStatus('notifications').status;
   const isOnline = useSyncState((state) => state.connectionStatus === 'online');
 
   useEffect(() => {

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useServices, type PermissionKind, type PermissionStatus } from '../../services';
 
@@ -8,19 +9,28 @@ interface PermissionState {
   requestPermission: () => Promise<void>;
 }
 
-/** Reads a system permission, and again when the user returns from Settings or a system dialog. */
+/**
+ * Reads a system permission on mount, and again when the user returns from Settings or a system
+ * dialog. All callers share one status, so each of them sees the result of another's request.
+ */
 export function usePermissionStatus(kind: PermissionKind): PermissionState {
   const { permissions } = useServices();
-  const [status, setStatus] = useState<PermissionStatus | null>(null);
+  const queryClient = useQueryClient();
+  const queryKey = ['permission', kind];
+  const { data: status = null, refetch } = useQuery({
+    queryKey,
+    queryFn: () => permissions.getStatus(kind),
+    staleTime: 0,
+    gcTime: 0,
+  });
 
   useEffect(() => {
-    function readStatus(): void {
-      void permissions.getStatus(kind).then(setStatus);
-    }
-    readStatus();
-    const subscription = AppState.addEventListener('change', readStatus);
+    const subscription = AppState.addEventListener('change', () => void refetch());
     return () => subscription.remove();
-  }, [permissions, kind]);
+  }, [refetch]);
 
-  return { status, requestPermission: () => permissions.requestPermission(kind).then(setStatus) };
+  async function requestPermission(): Promise<void> {
+    queryClient.setQueryData(queryKey, await permissions.requestPermission(kind));
+  }
+  return { status, requestPermission };
 }

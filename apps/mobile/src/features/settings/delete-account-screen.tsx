@@ -7,7 +7,7 @@ import UserXIcon from 'lucide-react-native/icons/user-x';
 import UsersIcon from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount, useIsOffline, useServerQuery } from '../../data';
+import { useAccount, useCurrentStore, useIsOffline, useServerQuery } from '../../data';
 import { QueryBoundary } from '../../feedback';
 import {
   Button,
@@ -48,6 +48,30 @@ function StoreOutcomeRow({ storeId, storeName, outcome }: StoreDeletionOutcome):
       subtitle={t(`settings.deletion.outcomes.${outcome}`)}
       hasChevron={isBlocked}
       onPress={isBlocked ? openEmployees : undefined}
+    />
+  );
+}
+
+/** Export reads the selected store, so this selects one that the deletion would remove. */
+function ExportButton({ deletedStores }: { deletedStores: StoreDeletionOutcome[] }): ReactNode {
+  const { t } = useTranslation();
+  const currentStoreId = useCurrentStore().id;
+  const selectStore = useSelectStore();
+  const store = deletedStores.find(({ storeId }) => storeId === currentStoreId) ?? deletedStores[0];
+
+  function openExport(storeId: string): void {
+    selectStore(storeId);
+    router.navigate('/export');
+  }
+
+  if (!store) {
+    return null;
+  }
+  return (
+    <Button
+      variant="plain"
+      label={t('settings.deletion.exportFirst')}
+      onPress={() => openExport(store.storeId)}
     />
   );
 }
@@ -99,13 +123,7 @@ function DeletionSummary({ stores }: { stores: StoreDeletionOutcome[] }): ReactN
           ))}
         </RowGroup>
       </Section>
-      {deletedStores.length > 0 && (
-        <Button
-          variant="plain"
-          label={t('settings.deletion.exportFirst')}
-          onPress={() => router.navigate('/export')}
-        />
-      )}
+      <ExportButton deletedStores={deletedStores} />
     </ScrollBody>
   );
 }

@@ -14,12 +14,13 @@ export function PreferenceSync(): null {
   const { preferences } = useAppStores();
   const { language } = useFormat();
   const [theme] = usePreference('theme');
-  const [synced] = usePreference('syncedPreferences');
+  const [syncedPreferences] = usePreference('syncedPreferences');
   const isOnline = useSyncState((state) => state.connectionStatus === 'online');
 
   const userId = user.id;
-  const isNewUser = synced?.userId !== userId;
-  const isChanged = !isNewUser && (synced.theme !== theme || synced.language !== language);
+  const isNewUser = syncedPreferences?.userId !== userId;
+  const isChanged =
+    !isNewUser && (syncedPreferences.theme !== theme || syncedPreferences.language !== language);
 
   useEffect(() => {
     if (isNewUser) {

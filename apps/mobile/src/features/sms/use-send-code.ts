@@ -18,8 +18,13 @@ export function useSendCode({ purchaseId, status }: SmsConfirmation): SendReques
   const refresh = useRefresh();
   const { mutate, isPending, error } = useMutation({
     async mutationFn() {
-      // The server needs the purchase, and any queued correction of the seller's number.
-      await (mutationId ? syncClient.waitForAcknowledgement(mutationId) : refresh());
+      if (mutationId) {
+        await syncClient.waitForAcknowledgement(mutationId);
+      }
+      // The outbox may hold the purchase, or a correction of the seller's number.
+      if (syncClient.state.getState().queuedCount > 0) {
+        await refresh();
+      }
       await api.smsConfirmations.send.mutate({ storeId, purchaseId });
     },
     onSettled: refresh,

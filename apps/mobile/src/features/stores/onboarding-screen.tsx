@@ -2,7 +2,6 @@ import StoreIcon from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data';
-import { SubmitButton } from '../../forms';
 import {
   Button,
   Column,
@@ -17,6 +16,7 @@ import {
 import { useSignOut } from '../auth/use-sign-out';
 import { InvitationAcceptance } from '../employees/invitation-acceptance';
 import { NamePromptField, useNamePrompt } from '../settings/name-prompt';
+import { OnlineSubmitButton } from '../settings/online-actions';
 import { useDeleteAccount } from '../settings/use-delete-account';
 import { StoreFormFields, useStoreForm } from './store-form';
 import { useCreateStore } from './use-create-store';
@@ -48,7 +48,7 @@ function FirstStoreForm(): ReactNode {
     await createStore(values);
   });
   return (
-    <ScrollBody footer={<SubmitButton form={form} label={t('stores.create')} />}>
+    <ScrollBody footer={<OnlineSubmitButton form={form} label={t('stores.create')} />}>
       <Column gap="sm" style={{ paddingTop: spacing.xxl, paddingBottom: spacing.md }}>
         <IconCircle icon={StoreIcon} tone="accent" size={56} />
         <Text role="heading" variant="display">
