@@ -2,40 +2,61 @@ import { randomUUID } from 'node:crypto';
 import { getDemoTime, type DemoStore } from './demo-store';
 
 const RECURRING_ENTRIES = [
-  [30, 6, 'expense', 'out', 'transfer', 18_000, 'Dükkân kirası'],
-  [30, 17, 'expense', 'out', 'card', 2340, 'Elektrik faturası'],
-  [5, 1, 'expense', 'out', 'cash', 450, 'Öğle yemeği'],
-  [4, 0, 'repair', 'in', 'cash', 2750, 'Ekran değişimi'],
-  [9, 2, 'other_income', 'in', 'cash', 400, 'Veri aktarımı'],
+  {
+    intervalDays: 30,
+    latestDaysAgo: 6,
+    category: 'expense',
+    direction: 'out',
+    paymentMethod: 'transfer',
+    amountKurus: 1_800_000,
+    note: 'Dükkân kirası',
+  },
+  {
+    intervalDays: 30,
+    latestDaysAgo: 17,
+    category: 'expense',
+    direction: 'out',
+    paymentMethod: 'card',
+    amountKurus: 234_000,
+    note: 'Elektrik faturası',
+  },
+  {
+    intervalDays: 5,
+    latestDaysAgo: 1,
+    category: 'expense',
+    direction: 'out',
+    paymentMethod: 'cash',
+    amountKurus: 45_000,
+    note: 'Öğle yemeği',
+  },
+  {
+    intervalDays: 4,
+    latestDaysAgo: 0,
+    category: 'repair',
+    direction: 'in',
+    paymentMethod: 'cash',
+    amountKurus: 275_000,
+    note: 'Ekran değişimi',
+  },
+  {
+    intervalDays: 9,
+    latestDaysAgo: 2,
+    category: 'other_income',
+    direction: 'in',
+    paymentMethod: 'cash',
+    amountKurus: 40_000,
+    note: 'Veri aktarımı',
+  },
 ] as const;
 
 export async function seedCashEntries(
   { owner, random }: DemoStore,
   dayCount: number,
 ): Promise<void> {
-  for (const [
-    intervalDays,
-    latestDaysAgo,
-    category,
-    direction,
-    paymentMethod,
-    lira,
-    note,
-  ] of RECURRING_ENTRIES) {
+  for (const { intervalDays, latestDaysAgo, ...entry } of RECURRING_ENTRIES) {
     for (let daysAgo: number = latestDaysAgo; daysAgo <= dayCount; daysAgo += intervalDays) {
-      const entry = {
-        movementId: randomUUID(),
-        category,
-        direction,
-        paymentMethod,
-        amountKurus: lira * 100,
-        note,
-      };
-      await owner.runMutation(
-        'cash.add',
-        entry,
-        getDemoTime(daysAgo, random.getInteger(600, 800) / 60),
-      );
+      const occurredAt = getDemoTime(daysAgo, random.getInteger(600, 800) / 60);
+      await owner.runMutation('cash.add', { ...entry, movementId: randomUUID() }, occurredAt);
     }
   }
 }

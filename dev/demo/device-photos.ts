@@ -7,7 +7,7 @@ type Phone = Pick<DeviceRow, 'brand' | 'modelText' | 'colour'>;
 const BODY = 'x="-200" y="-410" width="400" height="820" rx="64"';
 const PANEL = 'x="-193" y="-403" width="386" height="806" rx="58"';
 
-function drawDefinitions(paint: string): string {
+function drawDefinitions(bodyColor: string): string {
   return `<defs>
     <radialGradient id="backdrop" cx="0.45" cy="0.35" r="0.85">
       <stop stop-color="#FFFFFF"/><stop offset="1" stop-color="#D3D7DF"/>
@@ -20,7 +20,7 @@ function drawDefinitions(paint: string): string {
       <stop stop-color="#3D4F8F"/><stop offset="1" stop-color="#07080C"/>
     </radialGradient>
     <linearGradient id="wallpaper" x2="0.5" y2="1">
-      <stop stop-color="#141B3D"/><stop offset="0.55" stop-color="#4459C4"/><stop offset="1" stop-color="${paint}"/>
+      <stop stop-color="#141B3D"/><stop offset="0.55" stop-color="#4459C4"/><stop offset="1" stop-color="${bodyColor}"/>
     </linearGradient>
     <radialGradient id="shadow"><stop stop-opacity="0.34"/><stop offset="1" stop-opacity="0"/></radialGradient>
     <clipPath id="display"><rect x="-182" y="-392" width="364" height="784" rx="48"/></clipPath>
@@ -50,20 +50,20 @@ function drawCameras({ brand, modelText }: Phone): string {
     ${lenses}${flash}`;
 }
 
-function drawBody(paint: string): string {
+function drawBody(bodyColor: string): string {
   return `<ellipse cy="418" rx="270" ry="30" fill="url(#shadow)"/>
-    <path d="M201-200v110M-201-230v60m0 24v60" stroke="${paint}" stroke-width="8" stroke-linecap="round"/>
-    <rect ${BODY} fill="${paint}"/><rect ${BODY} opacity="0.2"/>`;
+    <path d="M201-200v110M-201-230v60m0 24v60" stroke="${bodyColor}" stroke-width="8" stroke-linecap="round"/>
+    <rect ${BODY} fill="${bodyColor}"/><rect ${BODY} opacity="0.2"/>`;
 }
 
-function drawBack(phone: Phone, paint: string): string {
-  return `${drawBody(paint)}<rect ${PANEL} fill="${paint}"/><rect ${PANEL} fill="url(#gloss)"/>
+function drawBack(phone: Phone, bodyColor: string): string {
+  return `${drawBody(bodyColor)}<rect ${PANEL} fill="${bodyColor}"/><rect ${PANEL} fill="url(#gloss)"/>
     ${drawCameras(phone)}`;
 }
 
-function drawFront({ brand }: Phone, paint: string): string {
+function drawFront({ brand }: Phone, bodyColor: string): string {
   const cutoutWidth = brand === 'Apple' ? 110 : 26;
-  return `${drawBody(paint)}<rect ${PANEL} fill="#07080C"/>
+  return `${drawBody(bodyColor)}<rect ${PANEL} fill="#07080C"/>
     <g clip-path="url(#display)" fill="#FFF">
       <rect ${PANEL} fill="url(#wallpaper)"/>
       <circle cx="150" cy="260" r="300" opacity="0.13"/><circle cx="-150" cy="400" r="280" opacity="0.15"/>
@@ -75,9 +75,10 @@ function drawFront({ brand }: Phone, paint: string): string {
 
 /** Returns three studio photos as SVG: both sides, the display and a close-up of the cameras. */
 export function drawPhonePhotos(phone: Phone): string[] {
-  const paint = deviceColors[phone.colour && isColourKey(phone.colour) ? phone.colour : 'unknown'];
-  const back = drawBack(phone, paint);
-  const front = drawFront(phone, paint);
+  const bodyColor =
+    deviceColors[phone.colour && isColourKey(phone.colour) ? phone.colour : 'unknown'];
+  const back = drawBack(phone, bodyColor);
+  const front = drawFront(phone, bodyColor);
   const scenes = [
     `<g transform="translate(370 490) scale(0.92)">${back}</g><g transform="translate(630 505) scale(0.92)">${front}</g>`,
     `<g transform="translate(500 490)">${front}</g>`,
@@ -85,7 +86,7 @@ export function drawPhonePhotos(phone: Phone): string[] {
   ];
   return scenes.map(
     (scene) => `<svg xmlns="http://www.w3.org/2000/svg" width="1000" height="1000">
-      ${drawDefinitions(paint)}<rect width="1000" height="1000" fill="url(#backdrop)"/>${scene}
+      ${drawDefinitions(bodyColor)}<rect width="1000" height="1000" fill="url(#backdrop)"/>${scene}
     </svg>`,
   );
 }

@@ -14,7 +14,7 @@ import { completeImei, type Random } from './random';
 
 const PAYMENT_METHODS: PaymentMethod[] = ['cash', 'cash', 'card', 'transfer'];
 const PRICE_STEP_KURUS = 25_000;
-const SELL_DOWN_DAY_COUNT = 14;
+const LAST_RESTOCK_DAYS_AGO = 14;
 
 interface StockedDevice {
   deviceId: string;
@@ -114,7 +114,7 @@ export async function seedTrading(
   const stock: StockedDevice[] = [];
 
   for (let daysAgo = dayCount; daysAgo >= 0; daysAgo--) {
-    const isRestocking = stock.length < stockSize && daysAgo > SELL_DOWN_DAY_COUNT;
+    const isRestocking = stock.length < stockSize && daysAgo > LAST_RESTOCK_DAYS_AGO;
     const purchaseCount = isRestocking ? getInteger(1, 2) : 1;
     for (let index = 0; index < purchaseCount; index++) {
       const occurredAt = getDemoTime(daysAgo, 10 + index * 2 + getInteger(0, 110) / 60);

@@ -95,11 +95,11 @@ export async function listNotifications(
     .execute();
 
   return rows.map(({ event, eventCount, actorName, ...notification }) => {
-    const facts = { event, eventCount, actorName, storeName: notification.storeName };
+    const input = { event, eventCount, actorName, storeName: notification.storeName };
     return {
       ...notification,
       ...getTarget(event),
-      text: { en: formatNotification(facts, 'en'), tr: formatNotification(facts, 'tr') },
+      text: { en: formatNotification(input, 'en'), tr: formatNotification(input, 'tr') },
     };
   });
 }

@@ -11,7 +11,7 @@ export interface NotificationText {
   body: string;
 }
 
-export interface NotificationFacts {
+interface NotificationInput {
   event: DomainEvent;
   eventCount: number;
   actorName: string | null;
@@ -35,7 +35,7 @@ function createText(title: string, ...details: (string | null)[]): NotificationT
 
 /** The text appears on lock screens, so it must never contain a cost, a code or an ID number. */
 export function formatNotification(
-  { event, eventCount, actorName, storeName }: NotificationFacts,
+  { event, eventCount, actorName, storeName }: NotificationInput,
   language: Language,
 ): NotificationText {
   const messages = MESSAGES[language];

@@ -155,13 +155,21 @@ it('stops sending to an unregistered token', async () => {
   expect(messages).toHaveLength(1);
 });
 
-it('logs a rejected push and keeps the in-app notification', async () => {
+it('logs why a push was rejected', async () => {
   const store = await createStore({ status: 'rejected', reason: 'BadDeviceToken' });
 
   await purchaseDevice(store.staff);
   await store.waitForJobs();
 
   expect(store.logLines.join()).toContain('BadDeviceToken');
+});
+
+it('keeps the in-app notification when its push is rejected', async () => {
+  const store = await createStore({ status: 'rejected', reason: 'BadDeviceToken' });
+
+  await purchaseDevice(store.staff);
+  await store.waitForJobs();
+
   expect(await listNotificationTitles(store.owner)).toContain('Apple iPhone 13 bought');
 });
 

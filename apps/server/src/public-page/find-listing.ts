@@ -55,8 +55,10 @@ export async function findListing(
   labelText: string,
 ): Promise<Listing | null> {
   const labelCode = labelText.toUpperCase();
-  const deviceId =
-    LABEL_CODE_PATTERN.test(labelCode) && (await findLabelledDeviceId(database, labelCode));
+  if (!LABEL_CODE_PATTERN.test(labelCode)) {
+    return null;
+  }
+  const deviceId = await findLabelledDeviceId(database, labelCode);
   if (!deviceId) {
     return null;
   }

@@ -111,12 +111,19 @@ it('keeps the current code valid when the quota refuses a resend', async () => {
   expect(await purchase.getConfirmation()).toMatchObject({ status: 'verified' });
 });
 
-it('marks the confirmation failed and keeps the purchase when the gateway refuses', async () => {
-  const { owner, purchase } = await createPurchase({ services: { smsSender: FAILING_SENDER } });
+it('marks the confirmation failed when the gateway refuses', async () => {
+  const { purchase } = await createPurchase({ services: { smsSender: FAILING_SENDER } });
 
   await expect(purchase.sendCode()).rejects.toHaveProperty('data.code', 'SMS_DELIVERY_FAILED');
 
   expect(await purchase.getConfirmation()).toMatchObject({ status: 'failed' });
+});
+
+it('keeps the purchase when the gateway refuses', async () => {
+  const { owner, purchase } = await createPurchase({ services: { smsSender: FAILING_SENDER } });
+
+  await expect(purchase.sendCode()).rejects.toThrow();
+
   expect(await getDevice(owner, purchase)).toMatchObject({ status: 'in_stock' });
 });
 

@@ -9,7 +9,7 @@ import { Button, Column, EmptyState, Screen, ScrollBody, spacing } from '../../u
 import { DocumentsSection } from '../documents/documents-section';
 import { CustomerReceivables } from '../receivables/customer-receivables';
 import { CustomerContact } from './customer-contact';
-import { RecentTransactions } from './customer-transactions';
+import { RecentTransactions } from './recent-transactions';
 
 function EraseButton({ customerId }: { customerId: string }): ReactNode {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { useOfferPublish } from './use-offer-publish';
 export interface LabelBatch extends Omit<PrintJob, 'printLabels'> {
   selectedIds: ReadonlySet<string>;
   toggleDevice: (deviceId: string) => void;
-  /** Adds every in-stock device that matches `search`, including pages not loaded yet. */
+  /** Selects every in-stock device that matches `search`, including pages not loaded yet. */
   selectAll: (search: string) => Promise<void>;
   clearSelection: () => void;
   /** Leaves only the unsent devices selected, so that printing again resumes the batch. */
@@ -60,8 +60,7 @@ export function useLabelBatch(): LabelBatch {
   }
 
   async function selectAll(search: string): Promise<void> {
-    const deviceIds = await listInStockIds(search);
-    setSelectedIds((previousIds) => new Set([...previousIds, ...deviceIds]));
+    setSelectedIds(new Set(await listInStockIds(search)));
   }
 
   async function printSelection(printer: Printer): Promise<void> {

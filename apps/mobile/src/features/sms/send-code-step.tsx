@@ -2,20 +2,18 @@ import type { SmsConfirmation } from '@phone-shop/domain';
 import LockIcon from 'lucide-react-native/icons/lock';
 import MessageSquareTextIcon from 'lucide-react-native/icons/message-square-text';
 import MessageSquareXIcon from 'lucide-react-native/icons/message-square-x';
-import SendIcon from 'lucide-react-native/icons/send';
 import ShieldAlertIcon from 'lucide-react-native/icons/shield-alert';
 import TimerOffIcon from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { Button, Card, spacing, useTheme, type IconComponent, type Tone } from '../../ui';
+import { Button, type IconComponent, type Tone } from '../../ui';
 import { SendCodeButton, SkipButton } from './confirmation-actions';
 import { ConfirmationLayout } from './confirmation-layout';
 import type { SendStep } from './confirmation-step';
 import { useCloseConfirmation } from './use-close-confirmation';
 import type { SendRequest } from './use-send-code';
 
-const STEP_ICONS: Record<SendStep, { icon: IconComponent; tone: Tone }> = {
+const STEP_APPEARANCES: Record<SendStep, { icon: IconComponent; tone: Tone }> = {
   notSent: { icon: MessageSquareTextIcon, tone: 'accent' },
   outdated: { icon: ShieldAlertIcon, tone: 'caution' },
   deliveryFailed: { icon: MessageSquareXIcon, tone: 'danger' },
@@ -41,7 +39,7 @@ export function SendCodeStep({
   return (
     <ConfirmationLayout
       confirmation={confirmation}
-      {...STEP_ICONS[step]}
+      {...STEP_APPEARANCES[step]}
       title={t(`sms.steps.${step}.title`)}
       message={t(`sms.steps.${step}.message`)}
       footer={
@@ -56,25 +54,6 @@ export function SendCodeStep({
       }
     >
       {children}
-    </ConfirmationLayout>
-  );
-}
-
-export function SendingStep({ confirmation }: { confirmation: SmsConfirmation }): ReactNode {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  return (
-    <ConfirmationLayout
-      confirmation={confirmation}
-      icon={SendIcon}
-      tone="accent"
-      title={t('sms.steps.sending.title')}
-      message={t('sms.steps.sending.message')}
-      footer={<SkipButton purchaseId={confirmation.purchaseId} variant="secondary" />}
-    >
-      <Card style={{ paddingVertical: spacing.xxl }}>
-        <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.accent} />
-      </Card>
     </ConfirmationLayout>
   );
 }

@@ -7,7 +7,8 @@ import { QueryBoundary } from '../../feedback';
 import { Notice, Screen } from '../../ui';
 import { getConfirmationStep, useRemainingSeconds } from './confirmation-step';
 import { EnterCodeStep } from './enter-code-step';
-import { SendCodeStep, SendingStep } from './send-code-step';
+import { SendCodeStep } from './send-code-step';
+import { SendingStep } from './sending-step';
 import { useSendCode } from './use-send-code';
 import { VerifiedStep } from './verified-step';
 

@@ -11,7 +11,7 @@ import { useLocalQuery } from '../../data';
 import { Badge, DetailRow, type IconComponent, type Tone } from '../../ui';
 import { useRemainingSeconds } from './confirmation-step';
 
-const STATUS_STYLES: Record<SmsStatus, { tone: Tone; icon?: IconComponent }> = {
+const STATUS_APPEARANCES: Record<SmsStatus, { tone: Tone; icon?: IconComponent }> = {
   not_sent: { tone: 'neutral' },
   sent: { tone: 'accent', icon: ClockIcon },
   verified: { tone: 'success', icon: CheckIcon },
@@ -25,7 +25,7 @@ function StatusBadge({ confirmation }: { confirmation: SmsConfirmation }): React
   const remainingSeconds = useRemainingSeconds(confirmation);
   const isExpired = confirmation.status === 'sent' && remainingSeconds === 0;
   const status = isExpired ? 'expired' : confirmation.status;
-  return <Badge label={t(`sms.statuses.${status}`)} {...STATUS_STYLES[status]} />;
+  return <Badge label={t(`sms.statuses.${status}`)} {...STATUS_APPEARANCES[status]} />;
 }
 
 /** Renders nothing unless the transaction is a purchase with a seller. */

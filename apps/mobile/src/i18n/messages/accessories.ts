@@ -4,7 +4,6 @@ export const accessories = defineMessages({
   en: {
     title: 'Accessories',
     sellTitle: 'Sell an accessory',
-    choose: 'Choose an accessory',
     searchPlaceholder: 'Name or barcode',
     scanHint: 'Point the camera at the barcode on the package.',
     notProductCode: "This isn't a product barcode.",
@@ -99,7 +98,6 @@ export const accessories = defineMessages({
   tr: {
     title: 'Aksesuarlar',
     sellTitle: 'Aksesuar sat',
-    choose: 'Aksesuar seçin',
     searchPlaceholder: 'Ürün adı veya barkod',
     scanHint: 'Kamerayı ambalajdaki barkoda tutun.',
     notProductCode: 'Bu bir ürün barkodu değil.',

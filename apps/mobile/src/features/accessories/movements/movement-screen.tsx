@@ -11,7 +11,7 @@ import { AccessoryListRow } from '../accessory-row';
 import { MovementBoundary, type MovementProps } from './movement-boundary';
 import { formatQuantityDelta } from './movement-display';
 
-function MovementFacts({ movement }: { movement: AccessoryMovement }): ReactNode {
+function MovementDetailRows({ movement }: { movement: AccessoryMovement }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormat();
   const { kind, unitPriceKurus, unitCostKurus, paymentMethod } = movement;
@@ -108,7 +108,7 @@ function MovementDetails({ movement, accessory }: MovementProps): ReactNode {
           />
         </Card>
       )}
-      <MovementFacts movement={movement} />
+      <MovementDetailRows movement={movement} />
       {deletedAt === null && <MovementActions movement={movement} accessory={accessory} />}
     </ScrollBody>
   );

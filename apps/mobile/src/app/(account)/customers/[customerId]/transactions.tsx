@@ -1,1 +1,1 @@
-export { CustomerTransactionsScreen as default } from '../../../../features/customers/customer-transactions';
+export { CustomerTransactionsScreen as default } from '../../../../features/customers/customer-transactions-screen';
