@@ -2,8 +2,10 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 const MAX_BUNDLE_BYTES = 8_000_000;
+// A source map's paths start at the repository root, with workspace links resolved.
+const ENTRY_SOURCE = '/apps/mobile/index.tsx';
 const FORBIDDEN_SOURCE_PATTERN =
-  /^(?:\/|(?:\.\.\/)+)(?:dev|test|bench|apps\/server)\/|^(?!.*node_modules).*\.test\.tsx?$/;
+  /^\/(?:dev|test|bench|apps\/server)\/|^(?!.*node_modules).*\.test\.tsx?$/;
 
 /** Fails unless the platform's Hermes bundle exists, is within its size limit and has no tooling. */
 function checkBundle(platform: string): void {
@@ -16,6 +18,11 @@ function checkBundle(platform: string): void {
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
     sources: string[];
   };
+  if (!sources.includes(ENTRY_SOURCE)) {
+    throw new Error(
+      `platform=${platform} has no source=${ENTRY_SOURCE}, so its path format is unknown`,
+    );
+  }
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
   if (forbiddenSources.length > 0) {
     throw new Error(`platform=${platform} bundles sources=${forbiddenSources.join(',')}`);

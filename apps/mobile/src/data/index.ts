@@ -1,4 +1,5 @@
 export * from './account-context';
+export * from './compare-props';
 export * from './query-client';
 export * from './store-context';
 export * from './use-local-query';

@@ -35,14 +35,18 @@ export function createQueryClient(syncClient: SyncClient): QueryClient {
   });
 
   syncClient.subscribeToChanges((change) => {
-    const filters = {
-      queryKey: ['replica', change.storeId],
-      predicate: ({ queryKey }: Query) =>
-        syncClient.isQueryAffected(queryKey[2] as QueryName, change),
-    };
+    function isAffected(query: Query): boolean {
+      return syncClient.isQueryAffected(query.queryKey[2] as QueryName, change);
+    }
+
+    const queryKey = ['replica', change.storeId];
     // An outdated result is removed so that no form ever takes its initial values from one.
-    queryClient.removeQueries({ ...filters, type: 'inactive' });
-    void queryClient.invalidateQueries(filters);
+    // A hidden list keeps its pages, and so its scroll position.
+    queryClient.removeQueries({
+      queryKey,
+      predicate: (query) => isAffected(query) && query.getObserversCount() === 0,
+    });
+    void queryClient.invalidateQueries({ queryKey, predicate: isAffected });
   });
   return queryClient;
 }

@@ -6,6 +6,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { useConnection } from './account-context';
 import { getReplicaQueryKey } from './query-client';
@@ -43,13 +44,17 @@ export interface PagedResult<Item> {
   refetch: () => unknown;
 }
 
-/** Like `useLocalQuery`, for a query that returns a `Page`. */
+/**
+ * Like `useLocalQuery`, for a query that returns a `Page`. A change reruns every loaded page, so a
+ * hidden screen defers that until it is focused.
+ */
 export function useLocalPages<Name extends PagedQueryName>(
   name: Name,
   input: QueryInput<Name>,
 ): PagedResult<PageItem<Name>> {
   const { syncClient } = useConnection();
   const storeId = useCurrentStore().id;
+  const isFocused = useIsFocused();
   const { data, isPending, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: [...getReplicaQueryKey(storeId, name, input), 'pages'],
     queryFn: async ({ pageParam }): Promise<Page<PageItem<Name>>> =>
@@ -57,6 +62,7 @@ export function useLocalPages<Name extends PagedQueryName>(
     initialPageParam: null as PageCursor | null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
+    enabled: isFocused,
   });
   const items = useMemo(
     () => (error ? [] : (data?.pages.flatMap((page) => page.items) ?? [])),

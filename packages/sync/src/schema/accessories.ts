@@ -19,7 +19,7 @@ export const accessorySchemaSql = `
   )}
   create index accessoryMovement_history
     on accessoryMovement (storeId, accessoryId, createdAt, id);
-  create index accessoryMovement_sale on accessoryMovement (storeId, saleId)
+  create index accessoryMovement_sale on accessoryMovement (storeId, saleId, kind)
     where saleId is not null;
   create index accessoryMovement_totals on accessoryMovement (storeId, kind, businessDate)
     where deletedAt is null;

@@ -9,7 +9,4 @@ export const smsConfirmationSchemaSql = `
   )}
   create index smsConfirmation_purchase on smsConfirmation (storeId, purchaseId);
   create index smsConfirmation_customer on smsConfirmation (storeId, customerId);
-
-  create index customer_phone on customer (storeId, phone, createdAt);
-  create index customer_nationalId on customer (storeId, nationalId, createdAt);
 `;

@@ -1,5 +1,7 @@
 import { buildSyncedTableSql } from './synced-table';
 
+// Without statistics, SQLite prefers an index that avoids a sort to a more selective one, so a
+// lookup index ends with the sort columns of its query.
 export const tradingSchemaSql = `
   ${buildSyncedTableSql('memberProfile', 'userId text, name text')}
   create index memberProfile_user on memberProfile (storeId, userId);
@@ -14,6 +16,8 @@ export const tradingSchemaSql = `
   )}
   create index customer_list on customer (storeId, createdAt, id, searchText)
     where deletedAt is null;
+  create index customer_phone on customer (storeId, phone, createdAt);
+  create index customer_nationalId on customer (storeId, nationalId, createdAt);
 
   ${buildSyncedTableSql(
     'device',
@@ -28,6 +32,8 @@ export const tradingSchemaSql = `
   create index device_imei2 on device (storeId, imei2) where deletedAt is null;
   create index device_serial on device (storeId, serial) where deletedAt is null;
   create index device_labelCode on device (storeId, labelCode) where deletedAt is null;
+  create index device_model on device (storeId, searchText, statusChangedAt, storageGb)
+    where deletedAt is null;
   create index device_list
     on device (storeId, statusChangedAt, id, searchText, identifierText, storageGb)
     where deletedAt is null;
@@ -56,7 +62,7 @@ export const tradingSchemaSql = `
     deviceId text, accessoryId text, saleId text, purchaseId text, note text, businessDate text,
     createdBy text, createdAt text, reversedAt text`,
   )}
-  create index cashMovement_source on cashMovement (storeId, sourceId);
+  create index cashMovement_source on cashMovement (storeId, sourceId, createdAt);
   create index cashMovement_device on cashMovement (deviceId);
   create index cashMovement_list on cashMovement (storeId, createdAt, id);
   create index cashMovement_totals

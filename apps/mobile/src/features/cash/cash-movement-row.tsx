@@ -14,6 +14,7 @@ import UndoIcon from 'lucide-react-native/icons/undo-2';
 import WrenchIcon from 'lucide-react-native/icons/wrench';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { arePropsDeepEqual } from '../../data';
 import { joinDetails, useFormat } from '../../i18n';
 import { IconCircle, ListRow, type IconComponent } from '../../ui';
 
@@ -82,4 +83,4 @@ export const CashMovementRow = memo(function CashMovementRow({
       onPress={() => router.navigate(getMovementRoute(movement))}
     />
   );
-});
+}, arePropsDeepEqual);

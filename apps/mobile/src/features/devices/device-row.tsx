@@ -2,7 +2,7 @@ import { getDeviceName, type DeviceRow as Device, type PlainDate } from '@phone-
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PageItem } from '../../data';
+import { arePropsDeepEqual, type PageItem } from '../../data';
 import { joinDetails, useFormat } from '../../i18n';
 import { DeviceIllustration, ListRow } from '../../ui';
 import { countDaysInStock, formatDeviceSubtitle } from './device-text';
@@ -44,7 +44,7 @@ export const DeviceRow = memo(function DeviceRow({
       onPress={() => onSelect(device.id)}
     />
   );
-});
+}, arePropsDeepEqual);
 
 interface DeviceSummaryRowProps {
   device: Pick<Device, 'type' | 'colour' | 'brand' | 'modelText' | 'storageGb' | 'imei' | 'serial'>;

@@ -3,7 +3,7 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import PrinterIcon from 'lucide-react-native/icons/printer';
 import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import TagIcon from 'lucide-react-native/icons/tag';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalPages, useLocalQuery } from '../../data';
 import { PagedList } from '../../feedback';
@@ -28,7 +28,10 @@ function openIdentify(): void {
   router.navigate('/devices/identify');
 }
 
-function StatusFilter(binding: { value: Filter; onChange: (filter: Filter) => void }): ReactNode {
+const StatusFilter = memo(function StatusFilter(binding: {
+  value: Filter;
+  onChange: (filter: Filter) => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatCount } = useFormat();
   const counts = useLocalQuery('devices.count', {}).data;
@@ -44,7 +47,7 @@ function StatusFilter(binding: { value: Filter; onChange: (filter: Filter) => vo
     createOption('all', counts?.totalCount),
   ];
   return <ChipGroup label={t('devices.status')} options={options} {...binding} />;
-}
+});
 
 export function EmptyStockState(): ReactNode {
   const { t } = useTranslation();
@@ -73,7 +76,7 @@ function EmptyFilterState({ filter }: { filter: Filter }): ReactNode {
   );
 }
 
-export function DevicesScreen(): ReactNode {
+function SearchableDeviceList(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const [search, setSearch] = useState('');
@@ -88,24 +91,7 @@ export function DevicesScreen(): ReactNode {
       : { label: t('devices.searchAll'), onPress: () => setFilter('all') };
 
   return (
-    <TabScreen
-      title={t('common.tabs.devices')}
-      headerAction={
-        <>
-          <IconButton
-            icon={PrinterIcon}
-            label={t('devices.printLabels')}
-            onPress={() => router.navigate('/labels')}
-          />
-          <IconButton
-            icon={PlusIcon}
-            variant="primary"
-            label={t('devices.add')}
-            onPress={openIdentify}
-          />
-        </>
-      }
-    >
+    <>
       <Toolbar>
         <DeviceSearchField value={search} onChangeText={setSearch} onDeviceScanned={openDevice} />
         <StatusFilter value={filter} onChange={setFilter} />
@@ -127,6 +113,32 @@ export function DevicesScreen(): ReactNode {
           )
         }
       />
+    </>
+  );
+}
+
+export function DevicesScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TabScreen
+      title={t('common.tabs.devices')}
+      headerAction={
+        <>
+          <IconButton
+            icon={PrinterIcon}
+            label={t('devices.printLabels')}
+            onPress={() => router.navigate('/labels')}
+          />
+          <IconButton
+            icon={PlusIcon}
+            variant="primary"
+            label={t('devices.add')}
+            onPress={openIdentify}
+          />
+        </>
+      }
+    >
+      <SearchableDeviceList />
     </TabScreen>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useCredentials } from '../../state/app-stores';
 import { UploadQueueProvider } from '../documents/upload-queue-provider';
 import { PushHandler } from '../notifications/push-handler';
+import { PreferenceSync } from '../settings/preference-sync';
 import { ConnectionProvider } from '../sync/connection-provider';
 import { StoreProvider } from '../sync/store-provider';
 import { useStackOptions } from './use-stack-options';
@@ -25,6 +26,7 @@ export function AccountLayout(): ReactNode {
             <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
           </Stack>
           <PushHandler />
+          <PreferenceSync />
         </StoreProvider>
       </UploadQueueProvider>
     </ConnectionProvider>
