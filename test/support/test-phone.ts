@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import type { PullPage } from '@phone-shop/domain';
 import { createSyncTransport } from '@phone-shop/mobile/api';
 import { SyncClient } from '@phone-shop/sync';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import type { ApiMember, StoreClient } from '../../dev/demo/store-client';
 import { createSqlJsDriver } from './sql-js';
 
@@ -30,4 +31,22 @@ export async function createTestPhone(member: ApiMember) {
   const phone = await openTestPhone(member);
   await phone.syncAll();
   return phone;
+}
+
+type TestPhone = Awaited<ReturnType<typeof openTestPhone>>;
+
+/** Delivers the next pull's rows as the first of two pages. The second page is empty. */
+export function splitNextPull({ transport }: TestPhone) {
+  const { pull } = transport;
+  return vi.spyOn(transport, 'pull').mockImplementationOnce(async (request) => {
+    const page = (await pull(request)) as PullPage;
+    const position = { version: page.cursor.version + 1, tableName: 'alias', id: randomUUID() };
+    return { ...page, cursor: { ...page.cursor, position } };
+  });
+}
+
+/** Runs a sync that stages the first page of a pull, and fails before the last. */
+export async function interruptNextPull(phone: TestPhone) {
+  splitNextPull(phone).mockRejectedValueOnce(new Error('The connection closed'));
+  await Promise.allSettled([phone.syncAll()]);
 }

@@ -5,6 +5,7 @@ import {
   reconcileQueuedScans,
   selectQueuedScanIds,
 } from './queued-scans';
+import { eraseRetainedPersonalData } from './replica/erase-personal-data';
 import { hasQueuedMutation } from './replica/outbox';
 import { eraseStoreRows } from './replica/store-state';
 import type { ReplicaDatabase } from './replica/tables';
@@ -99,11 +100,13 @@ async function writePull(
     await eraseStoreRows(transaction, context.syncedColumns, storeId);
   }
   const pendingTableNames = pendingRows.map(({ tableName }) => tableName as SyncedTableName);
-  for (const tableName of pendingTableNames) {
+  // A scan can change other rows after the request. The response has no replacement for those.
+  for (const { tableName, ids } of pendingRows) {
     await transaction
-      .deleteFrom(tableName)
+      .deleteFrom(tableName as SyncedTableName)
       .where('storeId', '=', storeId)
       .where('version', 'is', null)
+      .where('id', 'in', sql<string>`(select value from json_each(${JSON.stringify(ids)}))`)
       .where('id', 'not in', selectQueuedScanIds(transaction, storeId))
       .execute();
   }
@@ -112,6 +115,9 @@ async function writePull(
   const pulledTableNames = await moveStagedRows(context, transaction, storeId);
   if (pulledTableNames.includes('countScan') || pulledTableNames.includes('alias')) {
     await reconcileQueuedScans(transaction, storeId);
+  }
+  if (pulledTableNames.includes('customer')) {
+    await eraseRetainedPersonalData(transaction, storeId);
   }
   await transaction
     .replaceInto('storeState')
@@ -142,9 +148,12 @@ export async function applyPull(context: SyncContext, pull: CompletePull): Promi
     return false;
   }
 
+  context.partialPulls.delete(storeId);
   if (isReload) {
-    await sql`pragma optimize = 0x10002`.execute(context.database);
-    await publishReload(context, storeId);
+    // Started before the announcement, so that the screens' queries run with the new statistics.
+    const optimization = sql`pragma optimize = 0x10002`.execute(context.database);
+    publishReload(context, storeId, pull.lastPage.membership);
+    await optimization;
   } else if (tableNames.size > 0) {
     context.publishChange({ storeId, tableNames, isReload });
   }

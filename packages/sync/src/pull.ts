@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import { applyPull, stageRows } from './apply-pull';
 import { hasQueuedMutation, requeueAfterRestore } from './replica/outbox';
 import { findStoreState } from './replica/store-state';
-import type { SyncContext } from './sync-context';
+import { revokeLostAccess } from './revoke-lost-access';
+import { discardPartialPull, type SyncContext } from './sync-context';
 
 async function listPendingRows(
   { database, syncedColumns }: SyncContext,
@@ -19,11 +20,6 @@ async function listPendingRows(
     ids: string | null;
   }>`${sql.join(selections, sql` union all `)}`.execute(database);
   return rows.flatMap(({ tableName, ids }) => (ids ? [{ tableName, ids: ids.split(',') }] : []));
-}
-
-async function discardPartialPull(context: SyncContext, storeId: string): Promise<void> {
-  context.partialPulls.delete(storeId);
-  await context.database.deleteFrom('stagedRows').where('storeId', '=', storeId).execute();
 }
 
 async function stagePage(context: SyncContext, storeId: string, page: PullPage): Promise<void> {
@@ -70,6 +66,7 @@ export async function pullNextPage(context: SyncContext, storeId: string): Promi
     return false;
   }
 
+  await revokeLostAccess(context, storeId, response.membership);
   if (response.isReload || !partialPull) {
     await discardPartialPull(context, storeId);
   }
@@ -85,8 +82,5 @@ export async function pullNextPage(context: SyncContext, storeId: string): Promi
     isReload,
     pendingRows,
   });
-  if (isApplied) {
-    context.partialPulls.delete(storeId);
-  }
   return isApplied && !(await hasQueuedMutation(context.database, storeId));
 }

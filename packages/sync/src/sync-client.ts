@@ -14,11 +14,10 @@ import { LocalExecutor } from './local-executor';
 import { ACCOUNT_CACHE_KEY, readCacheEntry } from './replica/cache';
 import { openReplica, readSyncedColumns } from './replica/open-replica';
 import { deleteExpiredEntries, getOutboxSummary } from './replica/outbox';
-import { listStoreStates } from './replica/store-state';
+import { listStoreStates, readMemberships } from './replica/store-state';
 import type { ReplicaDatabase } from './replica/tables';
 import type { SqliteConnection } from './sqlite/connection';
 import {
-  refreshMembershipState,
   refreshOutboxState,
   type ReplicaChange,
   type SyncContext,
@@ -27,7 +26,7 @@ import {
 import { SyncLoop } from './sync-loop';
 import { eraseStore } from './sync-store';
 import { withTimeout } from './timing';
-import type { SyncTransport } from './transport';
+import { createAbortableTransport, type SyncTransport } from './transport';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 
@@ -48,10 +47,12 @@ export class SyncClient {
   private readonly context: SyncContext;
   private readonly executor: LocalExecutor;
   private readonly changeListeners = new Set<ChangeListener>();
+  private readonly transportController = new AbortController();
 
   private constructor(context: Omit<SyncContext, 'publishChange'>) {
     this.context = {
       ...context,
+      transport: createAbortableTransport(context.transport, this.transportController.signal),
       publishChange: (change) => this.changeListeners.forEach((listener) => listener(change)),
     };
     this.database = context.database;
@@ -64,23 +65,23 @@ export class SyncClient {
   static async open({ sqlite, ...options }: SyncClientOptions): Promise<SyncClient> {
     const database = await openReplica(sqlite);
     await deleteExpiredEntries(database, options.getNow());
+    // A pull does not resume after a restart, and the member may since have lost the store.
+    await database.deleteFrom('stagedRows').execute();
     const initialState: SyncState = {
       ...(await getOutboxSummary(database)),
       account: await readCacheEntry<Account>(database, ACCOUNT_CACHE_KEY),
-      memberships: {},
+      memberships: await readMemberships(database),
       loadProgress: {},
       connectionStatus: 'connecting',
       lastSyncedAt: null,
     };
-    const client = new SyncClient({
+    return new SyncClient({
       ...options,
       database,
       syncedColumns: await readSyncedColumns(database),
       state: createStore(() => initialState),
       partialPulls: new Map(),
     });
-    await refreshMembershipState(client.context);
-    return client;
   }
 
   runQuery<Name extends QueryName>(
@@ -153,21 +154,28 @@ export class SyncClient {
     await refreshOutboxState(this.context);
   }
 
-  /** Erases everything that the server can send again. The outbox stays for the next sign-in. */
+  /** Stops syncing and erases what the server can send again. The outbox stays for the next sign-in. */
   async eraseServerData(): Promise<void> {
-    this.loop.stop();
-    await this.loop.waitUntilIdle();
+    await this.disconnectServer();
     for (const { storeId } of await listStoreStates(this.database)) {
       await eraseStore(this.context, storeId);
     }
+    // A store whose first load is unfinished has staged rows and no state.
+    await this.database.deleteFrom('stagedRows').execute();
     await this.database.deleteFrom('cacheEntry').execute();
   }
 
   async close(): Promise<void> {
-    this.loop.stop();
-    await this.loop.waitUntilIdle();
+    await this.disconnectServer();
     // Acquiring the connection waits for the statements that are already queued.
     await this.database.connection().execute(() => Promise.resolve());
     await this.database.destroy();
+  }
+
+  /** Ends syncing permanently, without waiting for the network. */
+  private async disconnectServer(): Promise<void> {
+    this.loop.stop();
+    this.transportController.abort();
+    await this.loop.waitUntilIdle();
   }
 }

@@ -1,14 +1,15 @@
-import type {
-  Account,
-  Membership,
-  PullCursor,
-  SyncedTableName,
-  Timestamp,
+import {
+  DomainError,
+  type Account,
+  type Membership,
+  type PullCursor,
+  type QueryContext,
+  type SyncedTableName,
+  type Timestamp,
 } from '@phone-shop/domain';
 import type { StoreApi } from 'zustand/vanilla';
 import type { SyncedColumns } from './replica/open-replica';
 import { getOutboxSummary, type OutboxSummary } from './replica/outbox';
-import { listStoreStates } from './replica/store-state';
 import type { ReplicaDatabase } from './replica/tables';
 import type { SyncTransport } from './transport';
 
@@ -51,20 +52,36 @@ export interface SyncContext {
   publishChange: (change: ReplicaChange) => void;
 }
 
+export function createQueryContext(
+  { state }: SyncContext,
+  database: ReplicaDatabase,
+  storeId: string,
+): QueryContext {
+  const membership = state.getState().memberships[storeId];
+  if (!membership) {
+    throw new DomainError('FORBIDDEN', `storeId=${storeId} is not in the replica`);
+  }
+  return { database: database.$pickTables<SyncedTableName>(), storeId, membership };
+}
+
+export async function discardPartialPull(context: SyncContext, storeId: string): Promise<void> {
+  context.partialPulls.delete(storeId);
+  await context.database.deleteFrom('stagedRows').where('storeId', '=', storeId).execute();
+}
+
 export async function refreshOutboxState({ database, state }: SyncContext): Promise<void> {
   state.setState(await getOutboxSummary(database));
 }
 
-export async function refreshMembershipState({ database, state }: SyncContext): Promise<void> {
-  const storeStates = await listStoreStates(database);
-  const entries = storeStates.map(
-    ({ storeId, membership }) => [storeId, membership ?? undefined] as const,
-  );
-  state.setState({ memberships: Object.fromEntries(entries) });
-}
-
-export async function publishReload(context: SyncContext, storeId: string): Promise<void> {
-  await refreshMembershipState(context);
+/** Announces the store's new rows and membership. `membership` is undefined for an erased store. */
+export function publishReload(
+  context: SyncContext,
+  storeId: string,
+  membership: Membership | undefined,
+): void {
+  context.state.setState(({ memberships }) => ({
+    memberships: { ...memberships, [storeId]: membership },
+  }));
   context.publishChange({
     storeId,
     tableNames: new Set(context.syncedColumns.keys()),

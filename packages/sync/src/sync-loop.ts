@@ -1,6 +1,6 @@
 import { DomainError } from '@phone-shop/domain';
 import { ACCOUNT_CACHE_KEY, writeCacheEntry } from './replica/cache';
-import { hasQueuedMutation } from './replica/outbox';
+import { hasOutboxEntry, hasQueuedMutation } from './replica/outbox';
 import { listStoreStates } from './replica/store-state';
 import type { ConnectionStatus, SyncContext } from './sync-context';
 import { runSyncRound } from './sync-store';
@@ -118,18 +118,21 @@ export class SyncLoop {
 
   private async refreshAccount(): Promise<void> {
     const { database, state, transport } = this.context;
+    const knownStoreIds = state.getState().account?.stores.map(({ id }) => id) ?? [];
     const account = await transport.getAccount();
     await writeCacheEntry(database, ACCOUNT_CACHE_KEY, account);
     state.setState({ account });
 
     const accountStoreIds = account.stores.map(({ id }) => id);
     for (const storeId of accountStoreIds) {
-      if (!state.getState().memberships[storeId]) {
+      if (!knownStoreIds.includes(storeId) || !state.getState().memberships[storeId]) {
         this.staleStoreIds.add(storeId);
       }
     }
     for (const { storeId, membership } of await listStoreStates(database)) {
-      const isRemoved = membership !== null && !accountStoreIds.includes(storeId);
+      // A former store's retained mutations must still reach the server after a restore.
+      const hasLocalData = membership !== null || (await hasOutboxEntry(database, storeId));
+      const isRemoved = hasLocalData && !accountStoreIds.includes(storeId);
       if (isRemoved || (await hasQueuedMutation(database, storeId))) {
         this.staleStoreIds.add(storeId);
       }

@@ -7,7 +7,7 @@ import type {
   RowIds,
   TableRows,
 } from '@phone-shop/domain';
-import { getActiveMembershipOrThrow } from '../memberships/membership-records';
+import { createNotMemberError, getMembershipOrThrow } from '../memberships/membership-records';
 import type { ServerContext } from '../server-context';
 import { SYNCED_TABLE_NAMES } from './policies';
 import {
@@ -58,7 +58,7 @@ export function pullChanges(
     .setIsolationLevel('repeatable read')
     .setAccessMode('read only')
     .execute(async (snapshot) => {
-      const membership = await getActiveMembershipOrThrow(snapshot, storeId, userId);
+      const { status, ...membership } = await getMembershipOrThrow(snapshot, storeId, userId);
       const store = await snapshot
         .selectFrom('store')
         .select(['version', 'epoch'])
@@ -66,6 +66,10 @@ export function pullChanges(
         .executeTakeFirstOrThrow();
       if (request.storeEpoch !== null && request.storeEpoch !== store.epoch) {
         return { status: 'store_restored', storeEpoch: store.epoch };
+      }
+      // A former member also learns of a restore, so that their lost mutations are listed.
+      if (status !== 'active') {
+        throw createNotMemberError(storeId);
       }
 
       const scope = { snapshot, storeId, membership };

@@ -119,3 +119,13 @@ it('reports when an earlier count last saw a missing device', async () => {
 
   expect(sections.not_counted).toMatchObject([{ scannedAt: '2025-03-03T10:30:00.000Z' }]);
 });
+
+it('refuses to start a count with the id of an earlier count', async () => {
+  const { store, countId, finishCount } = await createOpenCount();
+  await finishCount();
+  await startCount(store);
+
+  await expect(
+    store.runMutation('counts.start', { countId, canMerge: true }),
+  ).rejects.toMatchObject({ code: 'CONFLICT' });
+});

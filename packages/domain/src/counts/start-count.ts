@@ -1,11 +1,22 @@
 import { boolean, object } from 'yup';
-import { insertAlias } from '../aliases/aliases';
+import { insertAlias, resolveAlias } from '../aliases/aliases';
 import { DomainError } from '../errors';
-import { getCreationColumns } from '../operations/context';
+import { getCreationColumns, type QueryContext } from '../operations/context';
 import { defineMutation } from '../operations/define-operation';
 import { idSchema } from '../operations/schemas';
 import { selectCounts } from './count-records';
 import { ACTIVE_COUNT_STATUSES } from './tables';
+
+/** A second resubmission must not make one id both a count and an alias of another count. */
+async function assertIdUnused(context: QueryContext, countId: string): Promise<void> {
+  const count = await selectCounts(context)
+    .select('id')
+    .where('id', '=', resolveAlias(context, countId))
+    .executeTakeFirst();
+  if (count) {
+    throw new DomainError('CONFLICT', `countId=${countId} already exists`);
+  }
+}
 
 export const startCount = defineMutation({
   permission: 'manageCounts',
@@ -16,6 +27,7 @@ export const startCount = defineMutation({
   }).exact(),
 
   async applyMutation(context, { countId, canMerge }) {
+    await assertIdUnused(context, countId);
     const activeCount = await selectCounts(context)
       .select('id')
       .where('status', 'in', ACTIVE_COUNT_STATUSES)

@@ -75,6 +75,7 @@ async function restockDevice(
   if (device.status === 'in_stock') {
     throw new DomainError('DEVICE_ALREADY_IN_STOCK', `deviceId=${device.id} has status=in_stock`);
   }
+  assertValidIdentifiers({ ...device, ...entry.device });
   await updateRow(context, 'device', device.id, {
     ...entry.device,
     ...getCycleColumns(context, entry),

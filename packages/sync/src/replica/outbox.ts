@@ -4,11 +4,12 @@ import {
   type ErrorCode,
   type MutationOutcome,
 } from '@phone-shop/domain';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { OutboxRow, ReplicaDatabase } from './tables';
 
 export type OutboxEntry = Selectable<OutboxRow>;
 
+const SETTLED_STATUSES: OutboxRow['status'][] = ['acknowledged', 'rejected', 'deferred'];
 const MAX_FAILURE_COUNT = 3;
 const RETENTION_MS = 30 * 24 * 60 * 60_000;
 // A UTF-16 code unit is at most three UTF-8 bytes, which leaves a quarter for the envelope.
@@ -49,26 +50,39 @@ export async function hasQueuedMutation(
   return entry !== undefined;
 }
 
+export async function hasOutboxEntry(database: ReplicaDatabase, storeId: string): Promise<boolean> {
+  const entries = database.selectFrom('outbox').select('id').where('storeId', '=', storeId);
+  return (await entries.limit(1).executeTakeFirst()) !== undefined;
+}
+
 export async function recordOutcomes(
   database: ReplicaDatabase,
   outcomes: MutationOutcome[],
   now: Date,
 ): Promise<void> {
-  const mutationIds = outcomes.map(({ mutationId }) => mutationId);
+  const settledAt = now.toISOString();
+  const appliedIds = outcomes
+    .filter(({ status }) => status === 'applied')
+    .map(({ mutationId }) => mutationId);
   const rejections = outcomes.filter((outcome) => outcome.status === 'rejected');
   await database.transaction().execute(async (transaction) => {
-    await transaction
-      .updateTable('outbox')
-      .set({ status: 'acknowledged', settledAt: now.toISOString() })
-      .where('id', 'in', mutationIds)
-      .execute();
     for (const { mutationId, errorCode } of rejections) {
+      const replayStatus = errorCode === 'NOT_FOUND' ? 'deferred' : 'rejected';
       await transaction
         .updateTable('outbox')
-        .set({ status: 'rejected', errorCode })
+        .set({
+          status: sql`iif(settledAt is null, 'rejected', ${replayStatus})`,
+          errorCode,
+          settledAt,
+        })
         .where('id', '=', mutationId)
         .execute();
     }
+    await transaction
+      .updateTable('outbox')
+      .set({ status: 'acknowledged', settledAt })
+      .where('id', 'in', appliedIds)
+      .execute();
   });
 }
 
@@ -88,7 +102,16 @@ export async function recordFailure(
   return status === 'failed';
 }
 
-/** After a database restore, queues the retained mutations again. The server skips those it has. */
+const dismissedMutationIds = sql<string>`(
+  select inputJson ->> 'rejectedMutationId' from outbox where name = 'rejectedMutations.dismiss'
+  union all
+  select id from rejectedMutation where coalesce(authorDismissedAt, ownerDismissedAt) is not null
+)`;
+
+/**
+ * After a database restore, queues the retained mutations again. The server skips those it has.
+ * A rejection that nobody has dismissed is included, because the backup may lack it too.
+ */
 export async function requeueAfterRestore(
   database: ReplicaDatabase,
   storeId: string,
@@ -97,8 +120,10 @@ export async function requeueAfterRestore(
   await database.transaction().execute(async (transaction) => {
     await transaction
       .updateTable('outbox')
-      .set({ status: 'queued', settledAt: null, failureCount: 0 })
-      .where('status', '=', 'acknowledged')
+      .set({ status: 'queued', errorCode: null, failureCount: 0 })
+      .where('status', 'in', SETTLED_STATUSES)
+      .where('name', '!=', 'rejectedMutations.dismiss')
+      .where('id', 'not in', dismissedMutationIds)
       .where('storeId', '=', storeId)
       .execute();
     await transaction
@@ -111,7 +136,11 @@ export async function requeueAfterRestore(
 
 export async function deleteExpiredEntries(database: ReplicaDatabase, now: Date): Promise<void> {
   const expiry = new Date(now.getTime() - RETENTION_MS).toISOString();
-  await database.deleteFrom('outbox').where('settledAt', '<', expiry).execute();
+  await database
+    .deleteFrom('outbox')
+    .where('status', 'in', SETTLED_STATUSES)
+    .where('settledAt', '<', expiry)
+    .execute();
 }
 
 export interface OutboxSummary {

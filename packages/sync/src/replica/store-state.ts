@@ -28,6 +28,15 @@ export async function findStoreState(
   return storeStates.find((storeState) => storeState.storeId === storeId);
 }
 
+export async function readMemberships(
+  database: ReplicaDatabase,
+): Promise<Record<string, Membership | undefined>> {
+  const storeStates = await listStoreStates(database);
+  return Object.fromEntries(
+    storeStates.map(({ storeId, membership }) => [storeId, membership ?? undefined]),
+  );
+}
+
 /** Deletes everything that was read from the server for the store. The outbox is kept. */
 export async function eraseStoreRows(
   transaction: ReplicaDatabase,

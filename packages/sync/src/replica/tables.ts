@@ -14,10 +14,14 @@ export interface OutboxRow {
   name: MutationName;
   inputJson: string;
   occurredAt: Timestamp;
-  /** `failed` means that the server never recorded the mutation, so a retry keeps its id. */
-  status: 'queued' | 'acknowledged' | 'rejected' | 'failed';
+  /**
+   * `failed` means that the server never recorded the mutation, so a retry keeps its id. `deferred`
+   * means that its replay after a restore was rejected for a row that another phone may yet replay.
+   */
+  status: 'queued' | 'acknowledged' | 'rejected' | 'deferred' | 'failed';
   errorCode: ErrorCode | null;
   failureCount: number;
+  /** When the server last processed the mutation. A queued entry that has it is a replay. */
   settledAt: Timestamp | null;
 }
 
