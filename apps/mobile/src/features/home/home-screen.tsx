@@ -2,11 +2,13 @@ import type { Period } from '@phone-shop/domain';
 import type { ReactNode } from 'react';
 import { useCurrentStore, useHasPermission, useLocalQuery, useRefresh } from '../../data';
 import { ErrorState } from '../../feedback';
-import { ScrollBody, TabScreen } from '../../ui';
+import { RowGroup, ScrollBody, TabScreen } from '../../ui';
 import { InvitationNotice } from '../employees/invitation-notice';
+import { InsightsLink } from '../insights/insights-link';
 import { NotificationBell } from '../notifications/notification-bell';
 import { PeriodSelector } from '../periods/period-selector';
 import { usePeriod } from '../periods/use-period';
+import { ReceivablesLink } from '../receivables/receivables-link';
 import { useShowsAllStores } from '../stores/store-selection';
 import { StoreSwitcher } from '../stores/store-switcher';
 import { SyncBanner } from '../sync/sync-banner';
@@ -48,6 +50,12 @@ function Dashboard(): ReactNode {
         </>
       )}
       <QuickActions />
+      {canViewFinance && (
+        <RowGroup>
+          <InsightsLink key={storeId} period={selection.period} />
+          <ReceivablesLink />
+        </RowGroup>
+      )}
       {canViewFinance ? <RecentCash /> : <RecentStock />}
     </>
   );

@@ -5,7 +5,7 @@ import { useFormat } from '../../i18n';
 import { Card, Statistic, StatisticRow } from '../../ui';
 import { countOverdueDays, type Receivable } from './receivable-row';
 
-function sumOpenAmounts(receivables: Receivable[]): number {
+export function sumOpenAmounts(receivables: Receivable[]): number {
   return sumAmounts(receivables.map(({ openKurus }) => openKurus));
 }
 

@@ -19,6 +19,7 @@ export const receivables = defineMessages({
     deleteMessage: 'It is reversed in Cash, and the customer owes it again.',
     emptyTitle: 'Nobody owes you',
     emptyMessage: 'Sales that you leave on credit appear here until they are paid.',
+    overdueCount: '{{overdueCount}} overdue',
   },
   tr: {
     title: 'Veresiye',
@@ -38,5 +39,6 @@ export const receivables = defineMessages({
     deleteMessage: 'Kasada iptal edilir ve müşterinin borcuna geri eklenir.',
     emptyTitle: 'Açık veresiye yok',
     emptyMessage: 'Veresiye yazdığınız satışlar ödenene kadar burada görünür.',
+    overdueCount: '{{overdueCount}} gecikmiş',
   },
 });
