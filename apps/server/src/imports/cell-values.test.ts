@@ -28,6 +28,13 @@ it('does not complete an IMEI that lacks its check digit', () => {
   expect(parseImeiCell(35693803564380)).toEqual({ cause: 'invalid_imei' });
 });
 
+it.each(['8 690 000 000 012', '8.690.000.000.012,00', '8690000000012.0'])(
+  'removes the number format of the barcode %j',
+  (cell) => {
+    expect(parseSkuCell(cell)).toEqual({ value: '8690000000012' });
+  },
+);
+
 it('detects lost digits in a barcode', () => {
   expect(parseSkuCell('8,69E+12')).toEqual({ cause: 'digits_lost' });
 });

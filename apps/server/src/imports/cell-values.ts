@@ -16,6 +16,8 @@ const MAX_ABBREVIATED_LENGTH = 60;
 const MIN_INEXACT_NUMBER = 1e15;
 /** A smaller number without a unit could be in terabytes. */
 const MIN_UNITLESS_STORAGE_GB = 4;
+/** A long number with thousands separators or zero decimals, such as 8.690.000.000.012,00. */
+const FORMATTED_CODE_PATTERN = /^(\d{12,}|\d{1,3}(?:[.,\s]\d{3}){4})(?:[.,]00?)?$/;
 
 export type CellResult<Value> = { value: Value } | { cause: RowCause };
 
@@ -32,9 +34,10 @@ export function parseTextCell(cell: Cell, maxLength: number): CellResult<string>
   return text.length > maxLength ? { cause: 'text_too_long' } : { value: text };
 }
 
-/** Removes the `'…` and `="…"` notations, which make a spreadsheet treat digits as text. */
+/** Removes the `'…` and `="…"` text notations, and the number format of a barcode or an IMEI. */
 function unwrapCode(cell: Cell): string {
-  return String(cell).replace(/^'|^="(.*)"$/, '$1');
+  const text = String(cell).replace(/^'|^="(.*)"$/, '$1');
+  return FORMATTED_CODE_PATTERN.exec(text)?.[1]?.replace(/\D/g, '') ?? text;
 }
 
 function hasLostDigits(cell: Cell): boolean {

@@ -11,7 +11,6 @@ import {
 import type { Cell, SheetRow } from '../spreadsheets/read-spreadsheet';
 import { accessoryImporter } from './accessory-importer';
 import { abbreviateCell } from './cell-values';
-import { createModelDescriber } from './describe-model';
 import type { StoredSheet } from './describe-sheet';
 import { deviceImporter } from './device-importer';
 import type { Importer } from './importer';
@@ -48,8 +47,7 @@ export function createRowClassifier(
   today: PlainDate,
 ): RowClassifier {
   const importer = IMPORTERS[kind];
-  const { hasMonthFirstDates } = sheet;
-  const options = { today, hasMonthFirstDates, describeModel: createModelDescriber() };
+  const options = { today, hasMonthFirstDates: sheet.hasMonthFirstDates };
   const nameColumnIndex = columnFields.findIndex((field) => field === 'model' || field === 'name');
   const rowNumbersByKey = new Map<string, number>();
 

@@ -5,6 +5,7 @@ import { COLOUR_KEYWORDS, toKeyword } from './vocabulary';
 
 /** The resolver gives at most this confidence if several models fit. Nobody confirms a match here. */
 const MAX_UNSURE_CONFIDENCE = 0.7;
+const MAX_CACHE_SIZE = 5000;
 const STORAGE_PATTERN = /\b(?:(?:16|32) ?gb(?! ?ram)|(?:64|128|256|512)(?: ?gb)?|[12] ?tb)\b/gi;
 
 type TypedModel = Pick<ModelChoice, 'brand' | 'modelText'>;
@@ -18,14 +19,14 @@ interface ModelDescription {
   replacedText: string | null;
 }
 
-export type ModelDescriber = (typedModel: TypedModel) => ModelDescription;
+const descriptionCache = new Map<string, ModelDescription>();
 
 function findStorage(modelText: string): number | null {
   const result = parseStorageCell(modelText.match(STORAGE_PATTERN)?.at(-1) ?? '');
   return 'value' in result ? result.value : null;
 }
 
-function describeModel(typedModel: TypedModel): ModelDescription {
+function buildDescription(typedModel: TypedModel): ModelDescription {
   const { modelText } = typedModel;
   const words = splitSearchWords(modelText).map(toKeyword);
   const specifications = {
@@ -48,13 +49,13 @@ function describeModel(typedModel: TypedModel): ModelDescription {
   return { ...specifications, model, replacedText: hasOtherWords ? modelText : null };
 }
 
-/** Returns a function that resolves each distinct brand and model text only once. */
-export function createModelDescriber(): ModelDescriber {
-  const descriptions = new Map<string, ModelDescription>();
-  return (typedModel) => {
-    const key = JSON.stringify(typedModel);
-    const description = descriptions.get(key) ?? describeModel(typedModel);
-    descriptions.set(key, description);
-    return description;
-  };
+/** Caches the result, because a file repeats its models in the preview and in every batch. */
+export function describeModel(typedModel: TypedModel): ModelDescription {
+  if (descriptionCache.size >= MAX_CACHE_SIZE) {
+    descriptionCache.clear();
+  }
+  const key = JSON.stringify(typedModel);
+  const description = descriptionCache.get(key) ?? buildDescription(typedModel);
+  descriptionCache.set(key, description);
+  return description;
 }

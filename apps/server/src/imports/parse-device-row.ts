@@ -19,7 +19,7 @@ import {
   type CellResult,
 } from './cell-values';
 import { parseDateCell } from './date-values';
-import type { ModelDescriber } from './describe-model';
+import { describeModel } from './describe-model';
 import { RowError, type RowReader } from './row-reader';
 import {
   COLOUR_KEYWORDS,
@@ -33,7 +33,6 @@ import {
 export interface ParseOptions {
   today: PlainDate;
   hasMonthFirstDates: boolean;
-  describeModel: ModelDescriber;
 }
 
 function findKeyword<Value>(keywords: Map<string, Value>, cell: Cell | null): Value | undefined {
@@ -46,7 +45,8 @@ function isNegative(cell: Cell | null): boolean {
 
 /** Checks unmapped columns too, so that no column mapping turns a sold device into stock. */
 function assertInStock(row: RowReader): void {
-  if (row.cells.some((cell) => findKeyword(STATUS_KEYWORDS, cell) === 'not_in_stock')) {
+  const wordCells = row.cells.filter((cell) => typeof cell === 'string' && /^\D+$/.test(cell));
+  if (wordCells.some((cell) => findKeyword(STATUS_KEYWORDS, cell) === 'not_in_stock')) {
     throw new RowError({ cause: 'not_in_stock' });
   }
   if (isNegative(row.getCell('status'))) {
@@ -103,7 +103,7 @@ export function parseDeviceRow(row: RowReader, options: ParseOptions): OpeningDe
 
   assertInStock(row);
   const identifiers = readIdentifiers(row);
-  const description = options.describeModel({
+  const description = describeModel({
     brand: row.readText('brand', MAX_SHORT_TEXT_LENGTH),
     modelText: row.readText('model', MAX_NAME_LENGTH) ?? row.excludeRow('missing_value', 'model'),
   });

@@ -1,5 +1,4 @@
 // A worker thread loads its file without a TypeScript loader. read-spreadsheet.ts has the types.
-import { Readable } from 'node:stream';
 import { text as readText } from 'node:stream/consumers';
 import { parentPort, workerData } from 'node:worker_threads';
 import AutoDetectDecoderStream from 'autodetect-decoder-stream';
@@ -8,9 +7,12 @@ import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/universal';
 
 const DELIMITERS = [';', '\t', ',', '|'];
-const DELIMITER_SAMPLE_ROW_COUNT = 50;
+const DELIMITER_SAMPLE_LENGTH = 20_000;
+// The decoder examines the whole of its first chunk, which takes seconds for each megabyte.
+const ENCODING_SAMPLE_BYTES = 1024 * 1024;
 
 const { bytes, format, limits } = workerData;
+let filledRowCount = 0;
 
 class RefusalError extends Error {
   constructor(refusal) {
@@ -19,10 +21,34 @@ class RefusalError extends Error {
   }
 }
 
+function toCell(value) {
+  if (value instanceof Date) {
+    // A number with a date format can be outside the range of `Date`.
+    return value.toJSON()?.split('T')[0] ?? '###';
+  }
+  return typeof value === 'number' ? value : String(value ?? '').trim();
+}
+
+/** Skips an empty row. Throws at the first row that exceeds a limit, which ends the parsing. */
+function appendRow(rows, rowNumber, values) {
+  const cells = values.map(toCell);
+  if (cells.every((cell) => cell === '')) {
+    return;
+  }
+  filledRowCount += 1;
+  if (filledRowCount > limits.maxRowCount) {
+    throw new RefusalError({ cause: 'too_many_rows' });
+  }
+  if (cells.length > limits.maxColumnCount) {
+    throw new RefusalError({ cause: 'too_many_columns' });
+  }
+  rows.push({ rowNumber, cells });
+}
+
 /** Papa's own detection prefers a constant cell count, so a title row makes it choose commas. */
 function chooseDelimiter(text) {
   const candidates = DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse(text, { delimiter, preview: DELIMITER_SAMPLE_ROW_COUNT });
+    const { data } = Papa.parse(text.slice(0, DELIMITER_SAMPLE_LENGTH), { delimiter });
     const splitRows = data.filter((cells) => cells.length > 1);
     return { delimiter, rowCount: splitRows.length, cellCount: splitRows.flat().length };
   });
@@ -36,16 +62,25 @@ async function readCsvSheets() {
   const decoder = new AutoDetectDecoderStream({
     defaultEncoding: 'windows-1254',
     minConfidence: 0.96,
-    consumeSize: bytes.length,
+    consumeSize: ENCODING_SAMPLE_BYTES,
   });
-  const decodedText = await readText(Readable.from(Buffer.from(bytes)).pipe(decoder));
+  decoder.write(bytes.subarray(0, ENCODING_SAMPLE_BYTES));
+  const decodedText = await readText(decoder.end(bytes.subarray(ENCODING_SAMPLE_BYTES)));
   // Excel hides a leading `sep=;` line, so it has no row number.
   const text = decodedText.replace(/\r\n?/g, '\n').replace(/^"?sep=."?\n/i, '');
-  const { data, errors } = Papa.parse(text, { delimiter: chooseDelimiter(text) });
-  if (errors.length > 0) {
-    throw new RefusalError({ cause: 'unclosed_quote', rowNumber: errors[0].row + 1 });
-  }
-  return [{ sheet: '', data }];
+  const rows = [];
+  let rowNumber = 0;
+  Papa.parse(text, {
+    delimiter: chooseDelimiter(text),
+    step({ data, errors }) {
+      rowNumber += 1;
+      if (errors.length > 0) {
+        throw new RefusalError({ cause: 'unclosed_quote', rowNumber });
+      }
+      appendRow(rows, rowNumber, data);
+    },
+  });
+  return [{ name: '', rows }];
 }
 
 /** Sums the declared sizes without inflating. The reader never allocates more than they state. */
@@ -60,38 +95,16 @@ function countUnpackedBytes() {
   return byteCount;
 }
 
-function readXlsxSheets() {
+async function readXlsxSheets() {
   if (countUnpackedBytes() > limits.maxUnpackedBytes) {
     throw new RefusalError({ cause: 'too_large' });
   }
-  return readXlsxFile(bytes);
-}
-
-function toCell(value) {
-  if (value instanceof Date) {
-    // A number with a date format can be outside the range of `Date`.
-    return value.toJSON()?.split('T')[0] ?? '###';
-  }
-  return typeof value === 'number' ? value : String(value ?? '').trim();
-}
-
-function listFilledRows(data) {
-  return data.flatMap((values, index) => {
-    const cells = values.map(toCell);
-    return cells.some((cell) => cell !== '') ? [{ rowNumber: index + 1, cells }] : [];
+  const sheets = await readXlsxFile(bytes);
+  return sheets.map(({ sheet, data }) => {
+    const rows = [];
+    data.forEach((values, index) => appendRow(rows, index + 1, values));
+    return { name: sheet, rows };
   });
-}
-
-function assertWithinLimits(rows) {
-  if (rows.length === 0) {
-    throw new RefusalError({ cause: 'empty' });
-  }
-  if (rows.length > limits.maxRowCount) {
-    throw new RefusalError({ cause: 'too_many_rows' });
-  }
-  if (rows.some(({ cells }) => cells.length > limits.maxColumnCount)) {
-    throw new RefusalError({ cause: 'too_many_columns' });
-  }
 }
 
 function serializeBatches(rows) {
@@ -103,12 +116,13 @@ function serializeBatches(rows) {
 }
 
 async function readSheets() {
-  const fileSheets = await (format === 'xlsx' ? readXlsxSheets() : readCsvSheets());
-  const sheets = fileSheets
-    .map(({ sheet, data }) => ({ name: sheet, rows: listFilledRows(data) }))
-    .filter(({ rows }) => rows.length > 0);
-  assertWithinLimits(sheets.flatMap(({ rows }) => rows));
-  return sheets.map(({ name, rows }) => ({ name, serializedBatches: serializeBatches(rows) }));
+  const sheets = await (format === 'xlsx' ? readXlsxSheets() : readCsvSheets());
+  if (filledRowCount === 0) {
+    throw new RefusalError({ cause: 'empty' });
+  }
+  return sheets
+    .filter(({ rows }) => rows.length > 0)
+    .map(({ name, rows }) => ({ name, serializedBatches: serializeBatches(rows) }));
 }
 
 try {
