@@ -45,7 +45,7 @@ export async function captureImport({ server, openPhone }: SceneContext) {
   await pressControl(t('imports.chooseFile'));
   await captureScreen('import-unreadable', t('imports.fileRefusals.unreadable'));
   await chooseFile(phone, 'Stok listesi 2026.xlsx', await createWorkbook());
-  await captureScreen('import-preview', 'iPhone 13');
+  await captureScreen('import-preview', '356938035643809');
   await pressControl(t('imports.outcomes.skipped', { total: 3 }), 'radio');
   await captureScreen('import-skipped', t('imports.causes.not_in_stock'));
   await pressControl(t('imports.outcomes.refused', { total: 2 }), 'radio');

@@ -45,7 +45,9 @@ it.each([
   ['12.500', 1_250_000],
   [12345.67, 1_234_567],
   [10416.666666667, 1_041_667],
+  ['?12.500,00', 1_250_000],
   [0, null],
+  ['₺ -', null],
 ])('reads the price %j', (cell, value) => {
   expect(parsePriceCell(cell)).toEqual({ value });
 });

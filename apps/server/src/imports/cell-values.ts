@@ -27,7 +27,7 @@ export function abbreviateCell(cell: Cell = ''): string {
 }
 
 export function parseTextCell(cell: Cell, maxLength: number): CellResult<string> {
-  const text = String(cell).normalize().replace(/\s+/g, ' ');
+  const text = String(cell).normalize();
   if (/[\p{Cc}\p{Cs}\ufffd]/u.test(text)) {
     return { cause: 'invalid_text' };
   }
@@ -77,9 +77,17 @@ function convertNumberToKurus(lira: number): number | null {
   return isAmbiguous ? null : parseMoney(lira.toFixed(2));
 }
 
+function convertTextToKurus(text: string): number | null {
+  // Windows-1254 has no lira sign, so a spreadsheet program saves a question mark in its place.
+  const amountText = text.replace(/^\?|\?$/, '₺');
+  // The accounting format shows zero as a dash beside the currency.
+  return /^(₺ ?-|- ?(₺|TL))$/.test(amountText) ? 0 : parseMoney(amountText);
+}
+
 /** Zero means that the price is unknown. */
 export function parsePriceCell(cell: Cell): CellResult<number | null> {
-  const amountKurus = typeof cell === 'number' ? convertNumberToKurus(cell) : parseMoney(cell);
+  const amountKurus =
+    typeof cell === 'number' ? convertNumberToKurus(cell) : convertTextToKurus(cell);
   if (amountKurus === null || amountKurus > MAX_PRICE_KURUS) {
     return { cause: 'invalid_amount' };
   }

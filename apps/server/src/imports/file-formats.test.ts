@@ -102,6 +102,7 @@ it.each([
   ['invalid_imei', 'Seri No;Model\n356938035643808;iPhone 13'],
   ['missing_value', 'IMEI;Model\n356938035643809;'],
   ['multiple_devices', 'IMEI;Model;Adet\n356938035643809;iPhone 13;3'],
+  ['text_too_long', `IMEI;Model;Not\n356938035643809;iPhone 13;${'a'.repeat(5000)}`],
   ['unknown_status', 'IMEI;Model;Status\n356938035643809;iPhone 13;At the repairer'],
 ])('refuses a row with the cause %s', async (cause, content) => {
   expect((await previewContent(content)).rows.refused).toMatchObject([{ rowNumber: 2, cause }]);

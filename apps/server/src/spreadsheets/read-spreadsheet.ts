@@ -2,6 +2,7 @@ import {
   MAX_IMPORT_COLUMN_COUNT,
   MAX_IMPORT_ROW_COUNT,
   MAX_IMPORT_UNPACKED_BYTES,
+  MAX_NOTE_LENGTH,
   type FileRefusal,
 } from '@phone-shop/domain';
 import { runWorker } from './run-worker';
@@ -10,13 +11,17 @@ const LIMITS = {
   maxRowCount: MAX_IMPORT_ROW_COUNT,
   maxColumnCount: MAX_IMPORT_COLUMN_COUNT,
   maxUnpackedBytes: MAX_IMPORT_UNPACKED_BYTES,
+  // Cells can share one string in an XLSX file, so its size does not bound their total length.
+  maxTextLength: 20_000_000,
+  // A longer cell is truncated to a length that every field refuses.
+  maxCellLength: 2 * MAX_NOTE_LENGTH,
   batchRowCount: 500,
 };
 const ZIP_SIGNATURE = '504b0304';
 /** XLS or encrypted XLSX, PDF, PNG and JPEG. */
 const UNSUPPORTED_SIGNATURE_PATTERN = /^(d0cf11e0|25504446|89504e47|ffd8ff)/;
 
-/** A numeric cell, or trimmed text. An empty cell is `''` and a date cell is `YYYY-MM-DD`. */
+/** A numeric cell, or one line of text. An empty cell is `''` and a date cell is `YYYY-MM-DD`. */
 export type Cell = string | number;
 
 export interface SheetRow {

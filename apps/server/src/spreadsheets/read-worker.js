@@ -13,6 +13,7 @@ const ENCODING_SAMPLE_BYTES = 1024 * 1024;
 
 const { bytes, format, limits } = workerData;
 let filledRowCount = 0;
+let textLength = 0;
 
 class RefusalError extends Error {
   constructor(refusal) {
@@ -26,7 +27,11 @@ function toCell(value) {
     // A number with a date format can be outside the range of `Date`.
     return value.toJSON()?.split('T')[0] ?? '###';
   }
-  return typeof value === 'number' ? value : String(value ?? '').trim();
+  if (typeof value === 'number') {
+    return value;
+  }
+  const text = String(value ?? '').replace(/\s+/g, ' ');
+  return text.trim().slice(0, limits.maxCellLength);
 }
 
 /** Skips an empty row. Throws at the first row that exceeds a limit, which ends the parsing. */
@@ -36,6 +41,10 @@ function appendRow(rows, rowNumber, values) {
     return;
   }
   filledRowCount += 1;
+  textLength += cells.join('').length;
+  if (textLength > limits.maxTextLength) {
+    throw new RefusalError({ cause: 'too_large' });
+  }
   if (filledRowCount > limits.maxRowCount) {
     throw new RefusalError({ cause: 'too_many_rows' });
   }

@@ -41,8 +41,15 @@ export function ColumnsSheet({ preview, onClose }: ColumnsSheetProps): ReactNode
 
   function renderFieldOptions({ title, sampleText, columnIndex, field }: MappedColumn): ReactNode {
     const fields = [...IMPORT_FIELDS[preview.settings.kind], null];
+    const cancelButton = (
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={() => setEditedColumn(null)}
+      />
+    );
     return (
-      <ScrollBody key={columnIndex}>
+      <ScrollBody key={columnIndex} footer={cancelButton}>
         <RowGroup>
           <ListRow title={title} subtitle={sampleText} />
         </RowGroup>
