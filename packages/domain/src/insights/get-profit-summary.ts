@@ -2,7 +2,7 @@ import { object } from 'yup';
 import { defineQuery } from '../operations/define-operation';
 import { periodSchema } from '../operations/schemas';
 import { sumAmounts } from '../values/money';
-import type { PlainDate } from '../values/period';
+import type { Period, PlainDate } from '../values/period';
 import {
   listAccessoryEntries,
   listCashEntries,
@@ -23,6 +23,8 @@ interface LineTotals {
 type UnknownCostTotals = Pick<LineTotals, 'line' | 'quantity' | 'revenueKurus'>;
 
 export interface ProfitSummary {
+  /** Lets a screen label this result correctly while the next period's result is loading. */
+  period: Period;
   profitKurus: number;
   /** The lines that have records. Their `profitKurus` values add up to the profit. */
   lines: LineTotals[];
@@ -77,6 +79,7 @@ export const getProfitSummary = defineQuery({
     const lines = PROFIT_LINES.map((line) => getLineTotals(entries, line));
     const unknownCostLines = PROFIT_LINES.map((line) => getUnknownCostTotals(entries, line));
     return {
+      period,
       profitKurus: sumAmounts(lines.map(({ profitKurus }) => profitKurus)),
       lines: lines.filter(({ quantity }) => quantity > 0),
       unknownCostLines: unknownCostLines.filter(({ quantity }) => quantity > 0),

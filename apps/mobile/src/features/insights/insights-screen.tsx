@@ -52,7 +52,7 @@ function InsightSections({ period }: { period: Period }): ReactNode {
   }
   return (
     <>
-      <ProfitCard period={period} summary={summary.data} />
+      <ProfitCard summary={summary.data} />
       {summary.data.lines.length > 0 && <ProfitBreakdown summary={summary.data} />}
       {models.data.byDaysToSell.length > 0 && <BestModels rankings={models.data} />}
       {hasStock && <StockValue stock={stock.data} />}

@@ -1,4 +1,4 @@
-import { sumAmounts, type Period, type ProfitSummary } from '@phone-shop/domain';
+import { sumAmounts, type ProfitSummary } from '@phone-shop/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails, useFormat } from '../../i18n';
@@ -53,15 +53,9 @@ function ProfitTotals({ lines }: { lines: ProfitSummary['lines'] }): ReactNode {
   );
 }
 
-export function ProfitCard({
-  period,
-  summary,
-}: {
-  period: Period;
-  summary: ProfitSummary;
-}): ReactNode {
+export function ProfitCard({ summary }: { summary: ProfitSummary }): ReactNode {
   const { formatPeriod } = useFormat();
-  const { profitKurus, profitByDate, lines, unknownCostLines } = summary;
+  const { period, profitKurus, profitByDate, lines, unknownCostLines } = summary;
   return (
     <>
       <Card>
