@@ -128,6 +128,8 @@ export class SimulatedPhone {
 
   private async openSqlite(): Promise<SqliteConnection> {
     const connection = await this.sqlite.openDatabase(REPLICA_NAME);
+    // sql.js would emulate a journal file for each transaction, which is slow.
+    await connection.executeScript('pragma journal_mode = memory');
     return {
       ...connection,
       executeStatement: (sql, parameters) =>
