@@ -78,7 +78,7 @@ export const common = defineMessages({
       day: 'Bugün',
       week: 'Hafta',
       month: 'Ay',
-      custom: 'Aralık',
+      custom: 'Özel',
     },
     period: 'Dönem',
     firstDay: 'İlk gün',
