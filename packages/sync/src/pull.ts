@@ -4,7 +4,7 @@ import { applyPull, stageRows } from './apply-pull';
 import { hasQueuedMutation, requeueAfterRestore } from './replica/outbox';
 import { findStoreState } from './replica/store-state';
 import { revokeLostAccess } from './revoke-lost-access';
-import { discardPartialPull, type SyncContext } from './sync-context';
+import { discardPartialPull, refreshOutboxState, type SyncContext } from './sync-context';
 
 async function listPendingRows(
   { database, syncedColumns }: SyncContext,
@@ -63,6 +63,7 @@ export async function pullNextPage(context: SyncContext, storeId: string): Promi
   if (response.status === 'store_restored') {
     await discardPartialPull(context, storeId);
     await requeueAfterRestore(context.database, storeId, response.storeEpoch);
+    await refreshOutboxState(context);
     return false;
   }
 

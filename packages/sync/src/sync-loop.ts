@@ -2,7 +2,7 @@ import { DomainError } from '@phone-shop/domain';
 import { ACCOUNT_CACHE_KEY, writeCacheEntry } from './replica/cache';
 import { hasOutboxEntry, hasQueuedMutation } from './replica/outbox';
 import { listStoreStates } from './replica/store-state';
-import type { ConnectionStatus, SyncContext } from './sync-context';
+import { refreshOutboxState, type ConnectionStatus, type SyncContext } from './sync-context';
 import { runSyncRound } from './sync-store';
 import { getRetryDelayMs, waitForDelay } from './timing';
 
@@ -105,6 +105,8 @@ export class SyncLoop {
     const [storeId] = this.staleStoreIds;
     if (this.isAccountStale || storeId === undefined) {
       this.isAccountStale = false;
+      // This step follows every failure, which can leave the outbox state stale.
+      await refreshOutboxState(this.context);
       await this.refreshAccount();
       return;
     }
