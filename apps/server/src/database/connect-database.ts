@@ -24,17 +24,26 @@ function createTypeParsers(): pg.TypeOverrides {
 
 const statementNames = new Map<string, string>();
 
+/** The best plan for LIKE depends on the pattern, so a prepared statement's generic plan is slow. */
+function isPreparable(text: string, parameterCount: number): boolean {
+  return (
+    parameterCount > 0 && parameterCount <= MAX_PREPARED_PARAMETER_COUNT && !text.includes(' like ')
+  );
+}
+
 /** Returns a name that makes pg prepare the statement once per connection, within fixed limits. */
 function getStatementName(text: string, parameterCount: number): string | undefined {
-  const isPreparable = parameterCount > 0 && parameterCount <= MAX_PREPARED_PARAMETER_COUNT;
+  const knownName = statementNames.get(text);
   if (
-    isPreparable &&
-    !statementNames.has(text) &&
-    statementNames.size < MAX_PREPARED_STATEMENT_COUNT
+    knownName ||
+    statementNames.size >= MAX_PREPARED_STATEMENT_COUNT ||
+    !isPreparable(text, parameterCount)
   ) {
-    statementNames.set(text, `statement_${statementNames.size}`);
+    return knownName;
   }
-  return statementNames.get(text);
+  const name = `statement_${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
 }
 
 async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {

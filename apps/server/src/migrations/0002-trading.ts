@@ -1,5 +1,7 @@
 // Each foreign key between store rows includes "storeId", so no row can refer to another store.
 export const tradingSql = `
+  create extension if not exists pg_trgm;
+
   create domain price as bigint check (value between 1 and 1000000000);
   create domain "paymentMethod" as text check (value in ('cash', 'card', 'transfer'));
 
@@ -119,6 +121,9 @@ export const tradingSql = `
   create unique index on device ("storeId", "labelCode") where "deletedAt" is null;
   create index on device ("storeId", "statusChangedAt", id) where "deletedAt" is null;
   create index on device ("storeId", status, "statusChangedAt", id) where "deletedAt" is null;
+  -- Every search scans the pending list, so it is limited to 256 kB instead of 4 MB.
+  create index on device using gin ("searchText" gin_trgm_ops, "identifierText" gin_trgm_ops)
+    with (gin_pending_list_limit = 256) where "deletedAt" is null;
 
   create table "deviceTransaction" (
     id uuid primary key,

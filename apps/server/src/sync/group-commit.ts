@@ -1,17 +1,20 @@
 import { DomainError, type Membership, type MutationOutcome } from '@phone-shop/domain';
+import { sql } from 'kysely';
 import type { ServerDatabase } from '../database/tables';
-import { getMembershipOrThrow } from '../memberships/membership-records';
+import { createNotMemberError } from '../memberships/membership-records';
 import type { MembershipStatus } from '../memberships/tables';
-import { loadOutcomes, saveOutcomes } from './mutation-outcomes';
+import { saveOutcomes, selectOutcomes } from './mutation-outcomes';
 import { lockStore, type StoreLock } from './store-lock';
 
 const MAX_GROUP_SIZE = 32;
+
+type Member = Membership & { status: MembershipStatus };
 
 export interface WriteScope {
   /** Each request of a group has a `version` of its own. */
   lock: StoreLock;
   /** The caller's current or former membership, read under the lock. */
-  member: Membership & { status: MembershipStatus };
+  member: Member;
   /** The outcomes of processed mutations, by id. The request adds its own, which are then saved. */
   outcomes: Map<string, MutationOutcome>;
 }
@@ -34,6 +37,28 @@ interface QueuedRequest extends WriteRequest<unknown> {
 /** A store has a queue only while one of its groups is running. */
 const queuesByDatabase = new WeakMap<ServerDatabase, Map<string, QueuedRequest[]>>();
 
+/** Not part of the lock statement, whose snapshot precedes the commit of the previous lock holder. */
+async function loadGroupState(
+  { transaction, storeId }: StoreLock,
+  group: QueuedRequest[],
+): Promise<{ members: Member[]; savedOutcomes: Map<string, MutationOutcome> }> {
+  const userIds = group.map(({ userId }) => userId);
+  const mutationIds = group.flatMap((request) => request.mutationIds);
+  const {
+    rows: [state],
+  } = await sql<{ members: Member[] | null; outcomes: MutationOutcome[] }>`
+    select json_agg(member) as members, ${selectOutcomes(storeId, mutationIds)} as outcomes
+    from (
+      select "userId", role, permissions, status from membership
+      where "storeId" = ${storeId} and "userId" = any(${userIds})
+    ) as member
+  `.execute(transaction);
+  return {
+    members: state?.members ?? [],
+    savedOutcomes: new Map(state?.outcomes.map((outcome) => [outcome.mutationId, outcome])),
+  };
+}
+
 async function applyGroup(
   transaction: ServerDatabase,
   storeId: string,
@@ -44,19 +69,15 @@ async function applyGroup(
     originSessionId,
     versionCount: group.length,
   });
-  const savedOutcomes = await loadOutcomes(
-    groupLock,
-    group.flatMap(({ mutationIds }) => mutationIds),
-  );
+  const { members, savedOutcomes } = await loadGroupState(groupLock, group);
   const outcomes = new Map(savedOutcomes);
-  const membersByUserId = new Map<string, WriteScope['member']>();
 
   const results: unknown[] = [];
   for (const [index, request] of group.entries()) {
-    const { userId } = request;
-    const member =
-      membersByUserId.get(userId) ?? (await getMembershipOrThrow(transaction, storeId, userId));
-    membersByUserId.set(userId, member);
+    const member = members.find(({ userId }) => userId === request.userId);
+    if (!member) {
+      throw createNotMemberError(storeId);
+    }
     const lock = { ...groupLock, version: groupLock.version + index };
     results.push(await request.applyWrites({ lock, member, outcomes }));
   }

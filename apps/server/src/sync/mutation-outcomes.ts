@@ -1,28 +1,26 @@
-import type { MutationOutcome, MutationResult } from '@phone-shop/domain';
-import { sql } from 'kysely';
+import type { MutationOutcome } from '@phone-shop/domain';
+import { sql, type Expression } from 'kysely';
 import type { StoreLock } from './store-lock';
 
-export async function loadOutcomes(
-  { transaction, storeId }: StoreLock,
+/** Builds an expression for the saved outcomes of `mutationIds`, as a JSON array. */
+export function selectOutcomes(
+  storeId: string,
   mutationIds: string[],
-): Promise<Map<string, MutationOutcome>> {
-  const rows = await transaction
-    .selectFrom('mutationOutcome')
-    .select(['id', 'resultJson', 'errorCode'])
-    .where('storeId', '=', storeId)
-    .where('id', '=', sql<string>`any(${mutationIds})`)
-    .execute();
-
-  const outcomes = rows.map(({ id, resultJson, errorCode }): MutationOutcome =>
-    errorCode
-      ? { mutationId: id, status: 'rejected', errorCode }
-      : {
-          mutationId: id,
-          status: 'applied',
-          result: JSON.parse(resultJson ?? '{}') as MutationResult,
-        },
-  );
-  return new Map(outcomes.map((outcome) => [outcome.mutationId, outcome]));
+): Expression<MutationOutcome[]> {
+  // `limit 1` forces one index lookup for each id. With `id = any(...)`, a generic plan can scan
+  // all of the store's outcomes. With `unnest`, PostgreSQL plans every execution again.
+  return sql`(
+    select coalesce(json_agg(
+      case when "errorCode" is null
+        then json_build_object('mutationId', id, 'status', 'applied', 'result', "resultJson"::json)
+        else json_build_object('mutationId', id, 'status', 'rejected', 'errorCode', "errorCode")
+      end
+    ), '[]')
+    from json_array_elements_text(${JSON.stringify(mutationIds)}) as "requestedId", lateral (
+      select * from "mutationOutcome"
+      where "storeId" = ${storeId} and id = "requestedId"::uuid limit 1
+    ) as outcome
+  )`;
 }
 
 export async function saveOutcomes(
@@ -32,11 +30,11 @@ export async function saveOutcomes(
   if (outcomes.length === 0) {
     return;
   }
-  const rows = outcomes.map((outcome) => ({
-    storeId,
-    id: outcome.mutationId,
-    resultJson: outcome.status === 'applied' ? JSON.stringify(outcome.result) : null,
-    errorCode: outcome.status === 'rejected' ? outcome.errorCode : null,
-  }));
-  await transaction.insertInto('mutationOutcome').values(rows).execute();
+  // One JSON parameter keeps the statement prepared for any number of outcomes.
+  await sql`
+    insert into "mutationOutcome" ("storeId", id, "resultJson", "errorCode")
+    select ${storeId}, "mutationId", result::text, "errorCode"
+    from json_to_recordset(${JSON.stringify(outcomes)})
+      as outcome ("mutationId" uuid, result json, "errorCode" text)
+  `.execute(transaction);
 }
