@@ -11,7 +11,7 @@ import { addStaff } from '@phone-shop/test/members';
 import { createBackup, restoreBackup } from '@phone-shop/test/simulation-backup';
 import { createTestPhone } from '@phone-shop/test/test-phone';
 import { createTestServer } from '@phone-shop/test/test-server';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 /** The backup holds one device in stock. */
 async function createBackedUpStore() {
@@ -46,6 +46,19 @@ it('applies a mutation from after the backup once', async () => {
     { category: 'expense' },
     { category: 'device_purchase' },
   ]);
+});
+
+it('counts a mutation as unsynced while it is replayed', async () => {
+  const { staffPhone, restoreDatabase } = await createBackedUpStore();
+  await addCashEntry(staffPhone);
+  await staffPhone.syncAll();
+  await restoreDatabase();
+  const listener = vi.fn(({ queuedCount }) => queuedCount);
+  staffPhone.client.state.subscribe(listener);
+
+  await staffPhone.syncAll();
+
+  expect(listener).toHaveReturnedWith(1);
 });
 
 it('lists the sale of a member who is removed before their phone replays it', async () => {

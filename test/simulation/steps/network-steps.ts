@@ -5,6 +5,7 @@ import type { SimulatedPhone } from '../simulated-phone';
 import type { ApiRequest } from '../simulation-server';
 import { runRandomStep, type WeightedSteps } from './step';
 
+const FAILED_PUSH_COUNT = 3;
 const MAX_REQUESTS_PER_SYNC = 100;
 const MAX_STATEMENTS_BEFORE_FAILURE = 20;
 
@@ -93,12 +94,12 @@ export async function deliverDelayedRequest(run: RunContext) {
   await sendToServer(run, delayed.phone, delayed.request);
 }
 
-/** Answers three pushes of one mutation with a 500, which moves it out of the queue. */
+/** Answers every push of the oldest mutation with a 500, until it leaves the queue. */
 export async function failPushes(run: RunContext, phone: SimulatedPhone) {
   if (phone.exchange || phone.client.state.getState().queuedCount === 0) {
     return false;
   }
-  for (let attemptIndex = 0; attemptIndex < 3 && !phone.exchange; attemptIndex++) {
+  for (let attemptIndex = 0; attemptIndex < FAILED_PUSH_COUNT && !phone.exchange; attemptIndex++) {
     await phone.startSync(run.storeIds[0]);
     while (phone.exchange?.request.url === '/trpc/sync.push') {
       await phone.receiveResponse(createErrorResponse('INTERNAL_ERROR'));
