@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
+import FileSpreadsheetIcon from 'lucide-react-native/icons/file-spreadsheet';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocalQuery } from '../../data';
+import { useHasPermission, useLocalQuery } from '../../data';
 import { Button, Card, Column, DeviceIllustration, Row, Text } from '../../ui';
 
 /** Renders only while the store has no device. */
 export function FirstDeviceCard(): ReactNode {
   const { t } = useTranslation();
+  const isOwner = useHasPermission('owner');
   const devices = useLocalQuery('devices.list', { limit: 1 }).data?.items;
   if (devices?.length !== 0) {
     return null;
@@ -28,6 +30,14 @@ export function FirstDeviceCard(): ReactNode {
         label={t('devices.addFirst')}
         onPress={() => router.navigate('/devices/identify')}
       />
+      {isOwner && (
+        <Button
+          variant="secondary"
+          icon={FileSpreadsheetIcon}
+          label={t('imports.homeAction')}
+          onPress={() => router.navigate('/import')}
+        />
+      )}
     </Card>
   );
 }
