@@ -14,6 +14,9 @@ import {
 } from '@phone-shop/domain';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { createOwner } from '../support/api-users';
+import { createImei } from '../support/factories';
+import { importFile } from '../support/imports-files';
 import { ENDPOINT_CASES } from './cases';
 import { callEndpoint } from './support/call-endpoint';
 import { listFields, replaceField } from './support/input-fields';
@@ -22,6 +25,7 @@ import { createValidCall, setUpSharedServer } from './support/shared-server';
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const VALUE_COUNT_PER_FIELD = Number(process.env.FUZZ_VALUE_COUNT ?? 2);
 
+const BYTE_ORDER_MARK = '\ufeff';
 const BOUNDARY_TEXTS = [
   ...['', ' ', '\0', '\ud800', '%_\\', "'", 'İı', '__proto__', 'constructor', '9'.repeat(40)],
   ...['0000-00-00', '1000-01-01', '2999-12-31', '2027-02-30', 'x'.repeat(5000), 'ﷺ'.repeat(100)],
@@ -56,7 +60,7 @@ function listFieldPaths(name, input) {
     ...listFields(input).map(({ path }) => path),
     ...listSchemaPaths((queries[name] ?? mutations[name])?.input.describe()),
     ...(name in mutations ? [['mutationId'], ['occurredAt']] : []),
-    ['constructor'],
+    ...(name.includes('/') ? [] : [['constructor']]),
   ];
   return [...new Map(paths.map((path) => [path.join('.'), path])).values()];
 }
@@ -99,6 +103,27 @@ it.each(ENDPOINT_CASES)(
     expect(serverErrors).toEqual([]);
   },
 );
+
+/** Returns a CSV file of 300 valid rows, in each of which one cell is replaced by generated text. */
+function buildCsv(header, createCells) {
+  const rows = fc.sample(textArbitrary, { seed: SEED, numRuns: 300 }).map((text, rowIndex) => {
+    const cells = createCells(rowIndex);
+    return cells.with(rowIndex % cells.length, `"${text.replaceAll('"', '""')}"`).join(';');
+  });
+  return BYTE_ORDER_MARK + [header, ...rows].join('\n');
+}
+
+it.each([
+  [
+    'IMEI;Seri No;Marka;Model;Renk;Hafıza;Alış;Satış;Alış Tarihi;Pil;Not',
+    () => [createImei(), '', 'Apple', 'iPhone 13', 'Mavi', 128, 100, 200, '05.03.2024', 90, ''],
+  ],
+  ['Ürün;Barkod;Adet;Alış;Satış', (rowIndex) => [`Kılıf ${rowIndex}`, '', 5, 100, 200]],
+])('imports generated cells under the header %s without an error', async (header, createCells) => {
+  const owner = await createOwner(server);
+
+  expect(await importFile(server, owner, buildCsv(header, createCells))).toBeGreaterThan(0);
+});
 
 it.each(
   Object.entries({

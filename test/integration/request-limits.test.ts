@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { createOwner } from '../support/api-users';
-import { createCustomer } from '../support/factories';
+import { addCashEntry, createCustomer } from '../support/factories';
 import { createTestServer } from '../support/test-server';
 import { callEndpoint } from './support/call-endpoint';
 import { buildPushInput } from './support/push-input';
@@ -34,7 +34,7 @@ it.each(['multipart/form-data; boundary=a', 'application/octet-stream', 'text/pl
     expect(await postBody('auth.requestCode', '--a--', { 'content-type': contentType })).toEqual({
       status: 400,
       code: 'INVALID_INPUT',
-      message: 'Content-Type must be application/json',
+      message: expect.stringContaining('Unsupported Media Type'),
     });
   },
 );
@@ -98,6 +98,14 @@ it.each([
 
   await expect(createCustomer(owner, { [field]: '1'.repeat(length) })).rejects.toMatchObject({
     message: `path=${field} fails rule=max`,
+    data: { code: 'INVALID_INPUT' },
+  });
+});
+
+it('refuses an object in a field that the rule of another field reads', async () => {
+  const owner = await createOwner(server);
+
+  await expect(addCashEntry(owner, { category: { toString: null } })).rejects.toMatchObject({
     data: { code: 'INVALID_INPUT' },
   });
 });

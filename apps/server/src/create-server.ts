@@ -14,8 +14,8 @@ import { registerExportRoutes } from './exports/routes';
 import { registerGracefulShutdown } from './graceful-shutdown';
 import { registerImportRoutes } from './imports/routes';
 import { startJobRunner } from './jobs/start-job-runner';
+import { logResponse } from './log-response';
 import { registerPublicPageRoutes } from './public-page/routes';
-import { logResponse, requireJsonBody } from './request-hooks';
 import type { ServerContext } from './server-context';
 import type { ServerServices } from './services';
 import { ChangeListener } from './sync/change-listener';
@@ -73,11 +73,7 @@ export async function createServer(
     await sql`select 1`.execute(database);
     return { status: 'ok' };
   });
-  app.register((scope, _options, done) => {
-    scope.addHook('onRequest', requireJsonBody);
-    registerApi(scope, context);
-    done();
-  });
+  registerApi(app, context);
   registerDocumentRoutes(app, context);
   registerPublicPageRoutes(app, context);
   registerImportRoutes(app, context);

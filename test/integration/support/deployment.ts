@@ -38,7 +38,7 @@ async function buildRelease() {
 }
 
 /** Runs Node with only the given variables, until it exits. */
-export async function runNode(nodeArguments: string[], environment: Environment) {
+async function runNode(nodeArguments: string[], environment: Environment) {
   const child = spawn(process.execPath, nodeArguments, { env: environment, timeout: 60_000 });
   const [stdout, stderr, [exitCode]] = await Promise.all([
     text(child.stdout),
@@ -117,7 +117,7 @@ async function createDeployment() {
     await rm(directory, { recursive: true, force: true });
   }
 
-  return { mainPath, startProcess, runMain, listMails, requestCode, createOwner, close };
+  return { startProcess, runMain, listMails, requestCode, createOwner, close };
 }
 
 type Deployment = Awaited<ReturnType<typeof createDeployment>>;

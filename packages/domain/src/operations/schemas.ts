@@ -24,6 +24,10 @@ export function validateInput<Input>(schema: InputSchema<Input>, value: unknown)
         `path=${error.path || '(root)'} fails rule=${error.type}`,
       );
     }
+    // yup runs a rule that reads another field even when that field has the wrong type.
+    if (error instanceof TypeError) {
+      throw new DomainError('INVALID_INPUT', 'A field fails rule=typeError', { cause: error });
+    }
     throw error;
   }
 }
