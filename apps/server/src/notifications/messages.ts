@@ -50,7 +50,7 @@ export const MESSAGES: Record<Language, NotificationMessages> = {
     formatCountResult: (countedCount, notCountedCount) =>
       `${countedCount} cihaz sayıldı, ${notCountedCount} cihaz sayılmadı`,
     formatSummary: (notificationCount) => `${notificationCount} yeni bildirim`,
-    needsAttention: 'Kontrol etmeniz gerekiyor',
+    needsAttention: 'Kontrol bekliyor',
     countFinished: 'Sayım tamamlandı',
     smsFailed: 'SMS gönderilemedi',
     purchaseSaved: 'Alış kaydedildi',
@@ -61,7 +61,7 @@ export const MESSAGES: Record<Language, NotificationMessages> = {
       purchase: 'Alış silindi',
       sale: 'Satış silindi',
       return: 'İade silindi',
-      write_off: 'Stoktan düşme silindi',
+      write_off: 'Stoktan düşme kaydı silindi',
       cash_movement: 'Kasa hareketi silindi',
       customer: 'Müşteri silindi',
       document: 'Belge silindi',

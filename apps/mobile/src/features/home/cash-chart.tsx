@@ -13,24 +13,34 @@ interface BarsProps {
   maxKurus: number;
 }
 
-function HorizontalBars({ buckets, maxKurus }: BarsProps): ReactNode {
+interface BarProps {
+  series: 'income' | 'expense';
+  /** The bar's amount divided by the chart's largest amount. */
+  ratio: number;
+}
+
+function HorizontalBar({ series, ratio }: BarProps): ReactNode {
   const styles = useStyles();
+  return (
+    <View style={styles.track}>
+      {ratio > 0 && (
+        <View style={[styles.horizontalBar, styles[series], { width: `${ratio * 100}%` }]} />
+      )}
+    </View>
+  );
+}
+
+function VerticalBar({ series, ratio }: BarProps): ReactNode {
+  const styles = useStyles();
+  const height = ratio > 0 ? Math.max(MIN_BAR_LENGTH, ratio * CHART_HEIGHT) : 0;
+  return <View style={[styles.verticalBar, styles[series], { height }]} />;
+}
+
+function HorizontalBars({ buckets, maxKurus }: BarsProps): ReactNode {
   return buckets.map(({ startDate, incomeKurus, expenseKurus }) => (
     <Column key={startDate} gap="xs">
-      <View
-        style={[
-          styles.horizontalBar,
-          styles.income,
-          { width: `${(incomeKurus / maxKurus) * 100}%` },
-        ]}
-      />
-      <View
-        style={[
-          styles.horizontalBar,
-          styles.expense,
-          { width: `${(expenseKurus / maxKurus) * 100}%` },
-        ]}
-      />
+      <HorizontalBar series="income" ratio={incomeKurus / maxKurus} />
+      <HorizontalBar series="expense" ratio={expenseKurus / maxKurus} />
     </Column>
   ));
 }
@@ -43,23 +53,11 @@ function VerticalBars({ buckets, maxKurus }: BarsProps): ReactNode {
   const labelledBuckets = buckets.filter((_, index) => !isDense || labelledIndexes.includes(index));
   return (
     <Column gap="xs">
-      <Row style={{ gap: isDense ? 2 : spacing.sm }}>
+      <Row style={[styles.baseline, { gap: isDense ? 2 : spacing.sm }]}>
         {buckets.map(({ startDate, incomeKurus, expenseKurus }) => (
           <View key={startDate} style={[styles.bucket, { gap: isDense ? 0.5 : 3 }]}>
-            <View
-              style={[
-                styles.verticalBar,
-                styles.income,
-                { height: (incomeKurus / maxKurus) * CHART_HEIGHT },
-              ]}
-            />
-            <View
-              style={[
-                styles.verticalBar,
-                styles.expense,
-                { height: (expenseKurus / maxKurus) * CHART_HEIGHT },
-              ]}
-            />
+            <VerticalBar series="income" ratio={incomeKurus / maxKurus} />
+            <VerticalBar series="expense" ratio={expenseKurus / maxKurus} />
           </View>
         ))}
       </Row>
@@ -96,6 +94,7 @@ export function CashChart({ buckets }: { buckets: ChartBucket[] }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  baseline: { borderBottomWidth: 1, borderBottomColor: colors.border },
   bucket: {
     flex: 1,
     height: CHART_HEIGHT,
@@ -103,8 +102,9 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
-  verticalBar: { flex: 1, maxWidth: 14, minHeight: MIN_BAR_LENGTH, borderRadius: spacing.xs },
-  horizontalBar: { height: 14, minWidth: MIN_BAR_LENGTH, borderRadius: spacing.xs },
+  verticalBar: { flex: 1, maxWidth: 14, borderRadius: spacing.xs },
+  track: { height: 14, borderRadius: spacing.xs, backgroundColor: colors.background },
+  horizontalBar: { flex: 1, minWidth: MIN_BAR_LENGTH, borderRadius: spacing.xs },
   income: { backgroundColor: colors.accent },
   expense: { backgroundColor: colors.chartNeutral },
   dayLabel: { flex: 1 },

@@ -1,5 +1,5 @@
 import type { Period } from '@phone-shop/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCurrentStore, useHasPermission, useLocalQuery, useRefresh } from '../../data';
 import { ErrorState } from '../../feedback';
 import { RowGroup, ScrollBody, TabScreen } from '../../ui';
@@ -20,10 +20,15 @@ import { SummaryCards } from './summary-cards';
 
 function StoreSummary({ period }: { period: Period }): ReactNode {
   const summary = useLocalQuery('dashboard.summary', { period }, { keepsPreviousData: true });
+  // While `period` loads, the previous amounts stay labelled with their own period.
+  const [loadedPeriod, setLoadedPeriod] = useState(period);
+  if (!summary.isPlaceholderData && loadedPeriod !== period) {
+    setLoadedPeriod(period);
+  }
   if (summary.error) {
     return <ErrorState error={summary.error} onRetry={summary.refetch} />;
   }
-  return <SummaryCards period={period} summary={summary.data} />;
+  return <SummaryCards period={loadedPeriod} summary={summary.data} />;
 }
 
 function Dashboard(): ReactNode {

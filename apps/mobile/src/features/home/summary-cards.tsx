@@ -24,6 +24,7 @@ export function SummaryCards({ period, summary }: SummaryCardsProps): ReactNode 
       </Column>
     );
   }
+  const hasCashMovements = summary.incomeKurus > 0 || summary.expenseKurus > 0;
   const saleLabel = joinDetails(
     t('home.sold', { count: summary.saleCount }),
     summary.returnCount > 0 && t('home.returned', { count: summary.returnCount }),
@@ -35,7 +36,7 @@ export function SummaryCards({ period, summary }: SummaryCardsProps): ReactNode 
           label={joinDetails(t('home.netCash'), formatPeriod(period))}
           amountKurus={summary.netKurus}
         />
-        <CashChart buckets={getChartBuckets(period, summary.cashByDate)} />
+        {hasCashMovements && <CashChart buckets={getChartBuckets(period, summary.cashByDate)} />}
         <Divider />
         <StatisticRow>
           <Statistic

@@ -58,13 +58,13 @@ function TransactionResult({ transaction }: { transaction: Transaction }): React
     <ScrollBody footer={<Button label={t('common.done')} onPress={() => router.back()} />}>
       <ResultHeader transaction={transaction} />
       <ConnectionBanner />
-      <TransactionSummary transaction={transaction} />
-      <TransactionPaperwork transaction={transaction} />
       {transaction.kind === 'purchase' && (
         <ActionTileRow>
           <LabelActionTiles device={transaction.device} />
         </ActionTileRow>
       )}
+      <TransactionSummary transaction={transaction} />
+      <TransactionPaperwork transaction={transaction} />
     </ScrollBody>
   );
 }

@@ -13,7 +13,7 @@ export const accessories = defineMessages({
     inStock: 'In stock',
     quantityInStock: '{{quantity}} in stock',
     emptyTitle: 'No accessories yet',
-    emptyMessage: 'Add your cables, cases and chargers to sell them and follow their stock.',
+    emptyMessage: 'Add your cables, cases and chargers to sell them and track their stock.',
     emptyPickerMessage: 'Add them under More, in Accessories.',
     noLowStockTitle: 'Nothing is running low',
     noLowStockMessage: 'An accessory appears here when it falls to its low-stock level.',
@@ -129,12 +129,12 @@ export const accessories = defineMessages({
     salePrice: 'Satış fiyatı',
     unitCost: 'Birim maliyet',
     margin: 'Kâr',
-    priceLocked: 'Bu fiyatı değiştirmek için mağaza sahibine başvurun.',
+    priceLocked: 'Bu fiyatı değiştirmek için mağaza sahibine danışın.',
     stock: 'Stok',
     openingQuantity: 'Elinizdeki adet',
     openingQuantityHint: 'Kasaya yansımaz',
     lowStockThreshold: 'Kritik stok seviyesi',
-    lowStockThresholdHint: 'Bu adede inince işaretlenir',
+    lowStockThresholdHint: 'Bu adette “Az kaldı” yazar',
 
     kind: 'İşlem',
     kinds: {

@@ -49,7 +49,7 @@ export const cash = defineMessages({
     deleteTitle: 'Delete this entry?',
     deleteMessage: 'It stays in the list, struck through, and leaves the totals.',
     emptyTitle: 'No movements in this period',
-    emptyMessage: 'Purchases and sales appear here by themselves.',
+    emptyMessage: 'Purchases and sales appear here automatically.',
   },
   tr: {
     in: 'Giriş',

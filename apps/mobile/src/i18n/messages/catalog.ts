@@ -18,10 +18,10 @@ export const catalog = defineMessages({
     model: 'Model',
     chooseModel: 'Model seç',
     searchPlaceholder: 'Marka veya model',
-    useTypedModel: '“{{modelText}}” olarak kaydet',
+    useTypedModel: '“{{modelText}}” adını kullan',
     deviceType: 'Cihaz türü',
-    sections: { recent: 'Son işlem görenler', catalog: 'Katalog', typed: 'Listede yok mu?' },
-    suggestedFromImei: 'IMEI numarasına göre önerildi',
+    sections: { recent: 'Son kullanılanlar', catalog: 'Katalog', typed: 'Listede yok mu?' },
+    suggestedFromImei: 'IMEI’ye göre öneri',
     lastPrice: {
       purchase: 'Son alış {{amount}}',
       sale: 'Son satış {{amount}}',

@@ -77,7 +77,7 @@ export const customers = defineMessages({
     whatsApp: 'WhatsApp',
     openFailed: 'Bu telefonda numarayı açabilecek bir uygulama yok.',
     shortNationalId: 'Kimlik no',
-    nationalIdLocked: 'Görmek veya değiştirmek için mağaza sahibine başvurun.',
+    nationalIdLocked: 'Görmek veya değiştirmek için mağaza sahibine danışın.',
     transactions: 'İşlemler',
     noTransactionsTitle: 'Henüz işlem yok',
     noTransactionsMessage: 'Bu müşteriyle yaptığınız alış ve satışlar burada görünür.',

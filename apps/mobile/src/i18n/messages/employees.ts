@@ -95,7 +95,7 @@ export const employees = defineMessages({
       editPrices: 'Kayıtlı fiyatı değiştirme',
       deleteRecords: 'Kayıt silme',
       manageCounts: 'Sayım yönetme',
-      viewIdDocuments: 'Kimlik belgelerini görme',
+      viewIdDocuments: 'Kimlikleri görme',
     },
     permissionDescriptions: {
       viewFinance: 'Kasa sekmesi, toplamlar, kâr ve cihazların alış fiyatları',
@@ -119,7 +119,7 @@ export const employees = defineMessages({
     sent: 'Davet gönderildi',
     resend: 'Daveti yeniden gönder',
     resendTooSoon: 'Davet az önce gönderildi. Bir dakika sonra yeniden gönderebilirsiniz.',
-    limitReached: 'Bugünkü davet sınırına ulaşıldı. Yarın yeniden deneyin.',
+    limitReached: 'Bugünkü davet hakkınız doldu. Yarın tekrar deneyin.',
     removal: {
       invited: {
         action: 'Daveti geri çek',

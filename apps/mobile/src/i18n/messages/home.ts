@@ -18,7 +18,7 @@ export const home = defineMessages({
     recentCash: 'Recent cash',
     recentStock: 'New in stock',
     emptyTitle: 'Start with one device',
-    emptyMessage: 'Scan or type its IMEI. Stock and cash follow by themselves.',
+    emptyMessage: 'Scan or type its IMEI. Stock and cash update automatically.',
     netCashByStore: 'Net cash by store',
     chooseStore: '{{action}}: in which store?',
     storesMissing: "These totals leave out a store that hasn't downloaded to this phone yet.",
@@ -43,6 +43,6 @@ export const home = defineMessages({
     emptyMessage: 'IMEI numarasını okutun veya yazın. Stok ve kasa kendiliğinden işlenir.',
     netCashByStore: 'Mağazalara göre net kasa',
     chooseStore: '{{action}}: hangi mağazada?',
-    storesMissing: 'Bu telefona henüz inmemiş mağazalar toplamlara dahil değil.',
+    storesMissing: 'Bu telefona henüz indirilmemiş mağazalar toplamlara dahil değil.',
   },
 });

@@ -23,7 +23,7 @@ export const paperwork = defineMessages({
     print: 'Print',
     printDescription: 'On A4 paper',
     share: 'Share as PDF',
-    shareDescription: 'WhatsApp, email or Files',
+    shareDescription: 'WhatsApp, e-mail or Files',
     preparing: 'Preparing…',
     failed: "Couldn't prepare the document. Try again.",
     notTaxDocument: 'This is not an invoice, receipt, expense voucher or any other tax document.',
@@ -83,7 +83,7 @@ export const paperwork = defineMessages({
       purchaseAgreement: 'Satıcıya imzalatmak için',
       tradeInAgreement: 'Müşteriye imzalatmak için',
       saleSummary: 'Alıcı için, garanti bilgisiyle',
-      deviceHistory: 'Resmî sorgular için',
+      deviceHistory: 'Emniyet veya savcılık isterse',
     },
     fileNames: {
       purchaseAgreement: 'alim-sozlesmesi',

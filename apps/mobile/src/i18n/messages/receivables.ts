@@ -29,7 +29,7 @@ export const receivables = defineMessages({
     overdueDays_other: '{{count}} gün gecikti',
     due: 'Vade: {{date}}',
     dueDate: 'Vade',
-    noDueDate: 'Vadesiz',
+    noDueDate: 'Vade yok',
     stillOwed: 'Kalan borç',
     collect: 'Tahsilat yap',
     collectAmount: '{{amount}} tahsil et',

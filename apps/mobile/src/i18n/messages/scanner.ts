@@ -29,7 +29,7 @@ export const scanner = defineMessages({
     requestTitle: 'Kamerayla okutun',
     requestMessage: 'Kamera, etiketleri ve IMEI barkodlarını okur. Görüntü kaydedilmez.',
     deniedTitle: 'Kamera izni kapalı',
-    deniedMessage: "Etiket ve barkod okutmak için Ayarlar'dan bu uygulamaya kamera izni verin.",
+    deniedMessage: 'Etiket ve barkod okutmak için Ayarlar’dan kamera izni verin.',
     failedTitle: 'Kamera açılamadı',
     failedMessage: 'Kamerayı kullanan başka bir uygulama varsa kapatıp tekrar deneyin.',
   },

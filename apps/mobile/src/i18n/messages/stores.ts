@@ -4,7 +4,7 @@ export const stores = defineMessages({
   en: {
     onboardingTitle: 'Create your store',
     onboardingMessage:
-      "These details appear on your labels' pages and your paperwork. You can change them later.",
+      'These details appear on your public pages and paperwork. You can change them later.',
     name: 'Store name',
     phone: 'Phone',
     city: 'City',
@@ -32,7 +32,7 @@ export const stores = defineMessages({
   tr: {
     onboardingTitle: 'Mağazanızı oluşturun',
     onboardingMessage:
-      'Bu bilgiler cihaz sayfalarında ve belgelerinizde görünür. Sonradan değiştirebilirsiniz.',
+      'Bu bilgiler ilanlarınızda ve belgelerinizde görünür. Sonradan değiştirebilirsiniz.',
     name: 'Mağaza adı',
     phone: 'Telefon',
     city: 'Şehir',

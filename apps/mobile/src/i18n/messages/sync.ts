@@ -48,7 +48,7 @@ export const sync = defineMessages({
     initialFailedMessage:
       'İlk indirme için internet gerekir. Bağlantınızı kontrol edip tekrar deneyin.',
     openStore: '{{name}} mağazasını aç',
-    attentionTitle: 'Kontrol gerekiyor',
+    attentionTitle: 'Kontrol bekleyenler',
     attentionBanner_one: '{{count}} işlem kontrol bekliyor',
     attentionBanner_other: '{{count}} işlem kontrol bekliyor',
     attentionIntroduction: 'Bu işlemler kaydedilemedi; stoğa ve kasaya yansımadı.',
@@ -62,7 +62,7 @@ export const sync = defineMessages({
       purchase: 'Cihaz alışı',
       sale: 'Cihaz satışı',
       return: 'Cihaz iadesi',
-      device: 'Cihaz değişikliği',
+      device: 'Cihaz işlemi',
       transaction: 'Düzeltme veya silme',
       payment: 'Veresiye tahsilatı',
       cash: 'Kasa hareketi',

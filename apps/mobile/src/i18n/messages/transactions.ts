@@ -26,7 +26,7 @@ export const transactions = defineMessages({
       write_off: 'The device returns to stock.',
     },
     rejectedTitle: "This wasn't saved",
-    rejectedMessage: 'It conflicts with a change made on another phone. What you entered is kept.',
+    rejectedMessage: "It isn't in your stock or cash. What you entered is kept.",
     seeReason: 'See why',
   },
   tr: {
@@ -46,16 +46,16 @@ export const transactions = defineMessages({
     marginAmount: 'Kâr {{amount}}',
     correct: 'Kaydı düzelt',
     correctionNotice:
-      'Kasa, işlemin yapıldığı günde düzeltilir. Mağaza sahibi bu değişikliği görür.',
+      'Düzeltme, işlemin yapıldığı günün kasasına yansır. Mağaza sahibi bu değişikliği görür.',
     deleteTitle: 'Kayıt silinsin mi?',
     deleteMessages: {
-      purchase: 'Cihaz stoktan kalkar, ödemesi kasada iptal edilir.',
+      purchase: 'Cihaz stoktan çıkar, ödemesi kasada iptal edilir.',
       sale: 'Cihaz stoğa döner, ödemeleri kasada iptal edilir. Varsa takas, aksesuar ve veresiye de geri alınır.',
       return: 'Cihaz yeniden satılmış sayılır, iade kasada iptal edilir.',
       write_off: 'Cihaz stoğa döner.',
     },
     rejectedTitle: 'İşlem kaydedilemedi',
-    rejectedMessage: 'Başka bir telefonda yapılan işlemle çakışıyor. Girdiğiniz bilgiler saklandı.',
+    rejectedMessage: 'Stoğa ve kasaya yansımadı. Girdiğiniz bilgiler saklandı.',
     seeReason: 'Nedenini gör',
   },
 });
