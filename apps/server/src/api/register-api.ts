@@ -1,6 +1,6 @@
 import { DomainError } from '@phone-shop/domain';
 import { getTRPCErrorFromUnknown, type AnyTRPCProcedure } from '@trpc/server';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../server-context';
 import { toErrorBody } from './errors';
 import { operationRouter } from './operation-router';
@@ -30,9 +30,20 @@ function parseInput({ method, query, body }: FastifyRequest<ProcedureRoute>): un
   }
 }
 
+function createDisconnectSignal({ raw: response }: FastifyReply): AbortSignal {
+  const controller = new AbortController();
+  response.once('close', () => {
+    if (!response.writableEnded) {
+      controller.abort();
+    }
+  });
+  return controller.signal;
+}
+
 async function callProcedure(
   server: ServerContext,
   request: FastifyRequest<ProcedureRoute>,
+  signal: AbortSignal,
 ): Promise<unknown> {
   // A batch would count as one request against the rate limit.
   if (request.query.batch) {
@@ -48,11 +59,12 @@ async function callProcedure(
     throw new DomainError('INVALID_INPUT', `path=${path} is a mutation and requires method=POST`);
   }
 
-  const caller = apiRouter.createCaller({
+  const context = {
     server,
     authorizationHeader: request.headers.authorization,
     clientAddress: request.ip,
-  }) as unknown as UntypedCaller;
+  };
+  const caller = apiRouter.createCaller(context, { signal }) as unknown as UntypedCaller;
   return caller[path]?.(parseInput(request));
 }
 
@@ -75,7 +87,9 @@ export function registerApi(app: FastifyInstance, server: ServerContext): void {
       async handler(request, reply) {
         reply.header('cache-control', 'no-store');
         try {
-          return { result: { data: await callProcedure(server, request) } };
+          return {
+            result: { data: await callProcedure(server, request, createDisconnectSignal(reply)) },
+          };
         } catch (cause) {
           const error = unwrapTrpcError(getTRPCErrorFromUnknown(cause));
           const body = toErrorBody(error);
