@@ -10,8 +10,10 @@ import type { OutputSheet } from '../spreadsheets/write-spreadsheet';
 import { buildPeriodCondition, buildSheet, toLocalTime, type ExportContext } from './build-sheet';
 import { EXPORT_MESSAGES } from './messages';
 
-const SALE_MARGIN = sql<number | null>`case when "deviceTransaction".kind = 'sale'
-  then "deviceTransaction"."priceKurus" - purchase."priceKurus" end`;
+/** A return reverses the margin of its sale, so that the column's sum excludes returned sales. */
+const MARGIN = sql<number | null>`case "deviceTransaction".kind
+  when 'sale' then "deviceTransaction"."priceKurus" - purchase."priceKurus"
+  when 'return' then purchase."priceKurus" - "deviceTransaction"."priceKurus" end`;
 
 async function getMemberNames({ database, storeId }: ExportContext): Promise<Map<string, string>> {
   const profiles = await database
@@ -38,7 +40,7 @@ export async function buildTransactionSheet(context: ExportContext): Promise<Out
       'deviceTransaction.createdAt',
       'deviceTransaction.createdBy',
       selectVisiblePrice(context.membership).as('priceKurus'),
-      SALE_MARGIN.as('marginKurus'),
+      MARGIN.as('marginKurus'),
     ])
     .where('deviceTransaction.storeId', '=', context.storeId)
     .where('deviceTransaction.deletedAt', 'is', null)

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createOwner } from '@phone-shop/test/api-users';
+import { returnDevice } from '@phone-shop/test/deal-factories';
 import {
   addCashEntry,
   createCustomer,
@@ -110,6 +111,26 @@ it.each(['devices', 'transactions', 'accessories', 'customers'] as const)(
     expect(extractXml(file)).not.toMatch(/12\.?345[.,]67|2154\.33/);
   },
 );
+
+it('reverses the margin of a returned sale in the transactions export', async () => {
+  const { server, owner, device } = await createStockedStore();
+  const sale = await sellDevice(
+    owner,
+    device,
+    { priceKurus: 1_450_000 },
+    '2024-03-06T10:00:00.000Z',
+  );
+  await returnDevice(owner, sale, 1_450_000);
+
+  const rows = await readSheet(await downloadExport(server, owner, 'transactions'));
+
+  expect(rows.map((cells) => [cells[1], cells[5]])).toEqual([
+    ['Transaction', 'Margin'],
+    ['Purchase', null],
+    ['Sale', 2154.33],
+    ['Return', -2154.33],
+  ]);
+});
 
 it('refuses the cash export without viewFinance', async () => {
   const { server, owner } = await createStockedStore();
