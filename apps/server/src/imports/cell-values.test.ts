@@ -52,12 +52,13 @@ it.each([
   expect(parsePriceCell(cell)).toEqual({ value });
 });
 
-it.each(['$500', '500 EUR', '12.34.5', '-100', -100, 12.345, 356938035643809])(
-  'refuses the price %j',
-  (cell) => {
-    expect(parsePriceCell(cell)).toEqual({ cause: 'invalid_amount' });
-  },
-);
+it.each(['$500', '500 EUR', '500usd', '500 dolar'])('detects a foreign currency in %j', (cell) => {
+  expect(parsePriceCell(cell)).toEqual({ cause: 'foreign_currency' });
+});
+
+it.each(['12.34.5', '-100', -100, 12.345, 356938035643809])('refuses the price %j', (cell) => {
+  expect(parsePriceCell(cell)).toEqual({ cause: 'invalid_amount' });
+});
 
 it.each([
   ['128GB', 128],

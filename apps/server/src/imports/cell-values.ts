@@ -9,7 +9,7 @@ import {
   parseSerial,
   type RowCause,
 } from '@phone-shop/domain';
-import type { Cell } from '../spreadsheets/read-spreadsheet';
+import { FOREIGN_CURRENCY_PATTERN, type Cell } from '../spreadsheets/read-spreadsheet';
 
 const MAX_ABBREVIATED_LENGTH = 60;
 /** A spreadsheet keeps 15 significant digits of a number. */
@@ -86,6 +86,9 @@ function convertTextToKurus(text: string): number | null {
 
 /** Zero means that the price is unknown. */
 export function parsePriceCell(cell: Cell): CellResult<number | null> {
+  if (FOREIGN_CURRENCY_PATTERN.test(String(cell))) {
+    return { cause: 'foreign_currency' };
+  }
   const amountKurus =
     typeof cell === 'number' ? convertNumberToKurus(cell) : convertTextToKurus(cell);
   if (amountKurus === null || amountKurus > MAX_PRICE_KURUS) {

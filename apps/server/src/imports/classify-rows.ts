@@ -14,8 +14,8 @@ import { abbreviateCell } from './cell-values';
 import type { StoredSheet } from './describe-sheet';
 import { deviceImporter } from './device-importer';
 import type { Importer } from './importer';
+import { toKeyword } from './keywords';
 import { RowError, RowReader } from './row-reader';
-import { toKeyword } from './vocabulary';
 
 const TOTALS_PATTERN =
   /^(genel|ara|grand|sub)?(toplam|total)(lar|s)?\d*(adet|cihaz|urun|stok|tutar|maliyet|tl)?$/;

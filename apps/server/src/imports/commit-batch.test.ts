@@ -70,6 +70,15 @@ it('keeps the typed text of an unknown model', async () => {
   expect(device).toMatchObject({ catalogModelId: null, modelText: 'iPhone 99 Ultra' });
 });
 
+it.each(['MacBook Pro 16', 'Vitrin 16', 'Kutusu açılmamış teşhir ürünü 16'])(
+  'keeps the typed text %j, which only resembles an iPhone 16',
+  async (modelText) => {
+    const { device } = await importDevice(`IMEI;Marka;Model\n356938035643809;Apple;${modelText}`);
+
+    expect(device).toMatchObject({ catalogModelId: null, modelText });
+  },
+);
+
 it('does not return a sold device to stock when its file is imported again', async () => {
   const { server, owner, device } = await importDevice(DEVICE_CSV);
   await sellDevice(owner, { deviceId: device.id, purchaseId: device.purchaseId });

@@ -1,7 +1,7 @@
 import { getCatalogModel, resolveModel } from '@phone-shop/catalog';
 import { getDeviceName, splitSearchWords, type ModelChoice } from '@phone-shop/domain';
 import { parseStorageCell } from './cell-values';
-import { COLOUR_KEYWORDS, toKeyword } from './vocabulary';
+import { COLOUR_KEYWORDS, toKeyword } from './keywords';
 
 /** The resolver gives at most this confidence if several models fit. Nobody confirms a match here. */
 const MAX_UNSURE_CONFIDENCE = 0.7;

@@ -50,6 +50,18 @@ it.each([
   });
 });
 
+it.each([
+  ['UTF-8', Buffer.from('Şarjlı, ekranı değişmiş')],
+  ['Windows-1254', Buffer.from('\xdearjl\xfd, ekran\xfd de\xf0i\xfemi\xfe', 'latin1')],
+])('reads %s text that follows a megabyte of ASCII', async (_encoding, noteBytes) => {
+  const emptyRows = `${' '.repeat(1023)}\n`.repeat(1024);
+  const asciiBytes = Buffer.from(`IMEI;Model;Not\n${emptyRows}356938035643809;iPhone 13;`);
+
+  const { items } = await previewContent(Buffer.concat([asciiBytes, noteBytes]));
+
+  expect(items).toMatchObject([{ note: 'Şarjlı, ekranı değişmiş' }]);
+});
+
 it('reads the numeric and date cells of an XLSX file', async () => {
   const dateCell = { type: Date, value: new Date('2024-03-05'), format: 'mm/dd/yyyy' };
   const cells = [356938035643809, 'iPhone 13', 128, 12500.5, dateCell, 'Şarjlı, ekranı değişmiş'];
@@ -98,6 +110,8 @@ it('reports a refused row with its spreadsheet row number, field and text', asyn
 
 it.each([
   ['extra_cells', 'IMEI,Model,Cost,Price\n356938035643809,iPhone 13,12500,50,14000'],
+  ['formula_error', 'IMEI;Model\n356938035643809;#YOK'],
+  ['formula_error', 'IMEI;Model;Satış Tarihi\n356938035643809;iPhone 13;#DEĞER!'],
   ['future_date', 'IMEI;Model;Tarih\n356938035643809;iPhone 13;05.03.2099'],
   ['invalid_imei', 'Seri No;Model\n356938035643808;iPhone 13'],
   ['missing_value', 'IMEI;Model\n356938035643809;'],

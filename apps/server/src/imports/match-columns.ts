@@ -4,7 +4,7 @@ import {
   type ImportField,
   type ImportKind,
 } from '@phone-shop/domain';
-import { splitKeywords, toKeyword } from './vocabulary';
+import { splitKeywords, toKeyword } from './keywords';
 
 /** If several columns fit a field, the one with the earliest title in its list is matched. */
 const COLUMN_TITLES: Record<ImportField, string> = {

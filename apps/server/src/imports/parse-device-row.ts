@@ -20,7 +20,6 @@ import {
 } from './cell-values';
 import { parseDateCell } from './date-values';
 import { describeModel } from './describe-model';
-import { RowError, type RowReader } from './row-reader';
 import {
   COLOUR_KEYWORDS,
   CONDITION_KEYWORDS,
@@ -28,7 +27,8 @@ import {
   NEGATIVE_KEYWORDS,
   STATUS_KEYWORDS,
   toKeyword,
-} from './vocabulary';
+} from './keywords';
+import { RowError, type RowReader } from './row-reader';
 
 export interface ParseOptions {
   today: PlainDate;

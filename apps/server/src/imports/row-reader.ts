@@ -3,6 +3,8 @@ import type { Cell } from '../spreadsheets/read-spreadsheet';
 import { abbreviateCell, parseTextCell, type CellResult } from './cell-values';
 
 const PLACEHOLDER_PATTERN = /^([-–—?]*|yok|n\/a|null)$/i;
+/** Such as `#N/A`, `#DIV/0!` and `#NAME?`. Turkish Excel saves `#YOK` and `#DEĞER!` in a CSV file. */
+const FORMULA_ERROR_PATTERN = /^(#N\/A|#YOK|#\p{Lu}+(\/0)?[!?]|Err:\d{3})$/u;
 /** In these fields, "yok" (none) states that the item is not in stock. */
 const STOCK_FIELDS: ImportField[] = ['status', 'condition', 'quantity'];
 
@@ -29,8 +31,12 @@ export class RowReader {
   /** Returns null if the field has no column, or if its cell is empty or a placeholder. */
   getCell(field: ImportField): Cell | null {
     const cell = this.cells[this.columnFields.indexOf(field)] ?? '';
-    const isSignificant = STOCK_FIELDS.includes(field) && /^yok$/i.test(String(cell));
-    return PLACEHOLDER_PATTERN.test(String(cell)) && !isSignificant ? null : cell;
+    const cellText = String(cell);
+    if (FORMULA_ERROR_PATTERN.test(cellText)) {
+      throw new RowError({ cause: 'formula_error', field, cellText: abbreviateCell(cell) });
+    }
+    const isOutOfStock = STOCK_FIELDS.includes(field) && /^yok$/i.test(cellText);
+    return PLACEHOLDER_PATTERN.test(cellText) && !isOutOfStock ? null : cell;
   }
 
   excludeRow(cause: RowCause, field: ImportField): never {

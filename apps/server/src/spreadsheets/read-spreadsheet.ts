@@ -21,7 +21,13 @@ const ZIP_SIGNATURE = '504b0304';
 /** XLS or encrypted XLSX, PDF, PNG and JPEG. */
 const UNSUPPORTED_SIGNATURE_PATTERN = /^(d0cf11e0|25504446|89504e47|ffd8ff)/;
 
-/** A numeric cell, or one line of text. An empty cell is `''` and a date cell is `YYYY-MM-DD`. */
+export const FOREIGN_CURRENCY_PATTERN =
+  /(?!₺)\p{Sc}|(?<!\p{L})(usd|euro?|gbp|chf|aed|sar|rub|cny|doll?ar|avro|sterlin)(?!\p{L})/iu;
+
+/**
+ * A numeric cell, or one line of text. An empty cell is `''`, a date cell is `YYYY-MM-DD`, an error
+ * cell is its code (`#N/A`), and a number formatted in a foreign currency is text (`500 $`).
+ */
 export type Cell = string | number;
 
 export interface SheetRow {
@@ -49,7 +55,12 @@ export async function readSpreadsheet(bytes: Buffer): Promise<ReadResult> {
   }
   return runWorker<ReadResult>({
     url: new URL('./read-worker.js', import.meta.url),
-    workerData: { bytes, format: signature === ZIP_SIGNATURE ? 'xlsx' : 'csv', limits: LIMITS },
+    workerData: {
+      bytes,
+      format: signature === ZIP_SIGNATURE ? 'xlsx' : 'csv',
+      limits: LIMITS,
+      foreignCurrencyPattern: FOREIGN_CURRENCY_PATTERN,
+    },
     maxHeapMegabytes: 256,
   });
 }

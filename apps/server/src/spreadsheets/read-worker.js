@@ -5,13 +5,12 @@ import AutoDetectDecoderStream from 'autodetect-decoder-stream';
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/universal';
+import { readCellOverrides } from './xlsx-cell-overrides.js';
 
 const DELIMITERS = [';', '\t', ',', '|'];
 const DELIMITER_SAMPLE_LENGTH = 20_000;
-// The decoder examines the whole of its first chunk, which takes seconds for each megabyte.
-const ENCODING_SAMPLE_BYTES = 1024 * 1024;
 
-const { bytes, format, limits } = workerData;
+const { bytes, format, limits, foreignCurrencyPattern } = workerData;
 let filledRowCount = 0;
 let textLength = 0;
 
@@ -71,10 +70,10 @@ async function readCsvSheets() {
   const decoder = new AutoDetectDecoderStream({
     defaultEncoding: 'windows-1254',
     minConfidence: 0.96,
-    consumeSize: ENCODING_SAMPLE_BYTES,
+    // The first non-ASCII byte can be anywhere, so the decoder examines the whole file.
+    consumeSize: bytes.length,
   });
-  decoder.write(bytes.subarray(0, ENCODING_SAMPLE_BYTES));
-  const decodedText = await readText(decoder.end(bytes.subarray(ENCODING_SAMPLE_BYTES)));
+  const decodedText = await readText(decoder.end(bytes));
   // Excel hides a leading `sep=;` line, so it has no row number.
   const text = decodedText.replace(/\r\n?/g, '\n').replace(/^"?sep=."?\n/i, '');
   const rows = [];
@@ -104,12 +103,26 @@ function countUnpackedBytes() {
   return byteCount;
 }
 
+function applyCellOverrides(data, overrides) {
+  const columnCount = data[0]?.length ?? 0;
+  for (const { rowIndex, columnIndex, text } of overrides) {
+    // A column after `columnCount` has no title and no value, so no field can be mapped to it.
+    if (columnIndex < columnCount) {
+      // `data` lacks the trailing rows that have only error cells.
+      data[rowIndex] ??= Array(columnCount).fill(null);
+      data[rowIndex][columnIndex] = text;
+    }
+  }
+}
+
 async function readXlsxSheets() {
   if (countUnpackedBytes() > limits.maxUnpackedBytes) {
     throw new RefusalError({ cause: 'too_large' });
   }
   const sheets = await readXlsxFile(bytes);
+  const overridesBySheetName = readCellOverrides(bytes, foreignCurrencyPattern);
   return sheets.map(({ sheet, data }) => {
+    applyCellOverrides(data, overridesBySheetName.get(sheet));
     const rows = [];
     data.forEach((values, index) => appendRow(rows, index + 1, values));
     return { name: sheet, rows };

@@ -38,13 +38,13 @@ export function ExportScreen(): ReactNode {
   const canExportCash = useHasPermission(EXPORT_PERMISSIONS.cash);
   const selection = usePeriod('month');
   const [isPriceListOpen, setIsPriceListOpen] = useState(false);
-  const share = useMutation({
+  const shareMutation = useMutation({
     async mutationFn({ kind, period }: { kind: ExportKind; period: Period | null }) {
       await sharing.shareFile(await fetchSpreadsheet(kind, period));
     },
     onError: (error) => showToast({ message: getErrorMessage(error), isError: true }),
   });
-  const isDisabled = isOffline || share.isPending;
+  const isDisabled = isOffline || shareMutation.isPending;
 
   function renderRow(kind: ExportKind, period: Period | null = null): ReactNode {
     return (
@@ -53,8 +53,8 @@ export function ExportScreen(): ReactNode {
         title={t(`exporting.kinds.${kind}.title`)}
         description={t(`exporting.kinds.${kind}.description`)}
         isDisabled={isDisabled}
-        isBusy={share.isPending && share.variables.kind === kind}
-        onPress={() => share.mutate({ kind, period })}
+        isBusy={shareMutation.isPending && shareMutation.variables.kind === kind}
+        onPress={() => shareMutation.mutate({ kind, period })}
       />
     );
   }

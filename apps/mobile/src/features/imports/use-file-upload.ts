@@ -44,17 +44,17 @@ export function useFileUpload(onUploaded: (file: UploadedFile) => void): FileUpl
   const storeId = useCurrentStore().id;
   const [progress, setProgress] = useState<FileUpload['progress']>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const controller = useRef<AbortController>(null);
-  useEffect(() => () => controller.current?.abort(), []);
+  const abortController = useRef<AbortController>(null);
+  useEffect(() => () => abortController.current?.abort(), []);
 
   async function sendFile(fileName: string, bytes: Uint8Array): Promise<ImportUploadResult> {
-    controller.current = new AbortController();
+    abortController.current = new AbortController();
     setProgress({ fileName, fraction: 0 });
     const { status, body } = await uploadFile({
       url: network.apiUrl + getImportUrlPath(storeId),
       headers: { authorization: `Bearer ${token}`, 'content-type': 'application/octet-stream' },
       bytes,
-      signal: controller.current.signal,
+      signal: abortController.current.signal,
       onProgress: (fraction) => setProgress({ fileName, fraction }),
     }).catch(throwNetworkError);
     if (status !== 200) {

@@ -23,11 +23,14 @@ export const importProblems = defineMessages({
       extra_cells:
         'This row has more cells than the title row. Look for an extra comma or semicolon.',
       missing_value: 'This cell is required. Fill it in.',
+      formula_error: "This cell's formula gives an error. Fix the formula, or type the value.",
       digits_lost:
         'Excel shortened this number and its last digits are lost. Import the original .xlsx file, or format the column as Text and type the number again.',
       invalid_imei: "This IMEI isn't valid. Check all 15 digits.",
       invalid_serial: 'A serial number has 4 to 30 letters and digits.',
       invalid_amount: 'Write the price in lira, such as 12500 or 12.500,00.',
+      foreign_currency:
+        "This price is in a foreign currency. Write it in lira, and set the cell's format to ₺ or Number.",
       invalid_date: 'Write the date with the day first, such as 25.03.2026.',
       ambiguous_date:
         'This file has dates with the month first. Write them like 25.03.2026, or import the .xlsx file.',
@@ -63,11 +66,14 @@ export const importProblems = defineMessages({
       extra_cells:
         'Bu satırda başlıktan fazla hücre var. Fazladan virgül veya noktalı virgül olabilir.',
       missing_value: 'Bu hücre boş bırakılamaz. Doldurun.',
+      formula_error: 'Bu hücredeki formül hata veriyor. Formülü düzeltin ya da değeri elle yazın.',
       digits_lost:
         'Excel bu numarayı kısaltmış, son haneleri kaybolmuş. Asıl .xlsx dosyasını aktarın ya da sütunu Metin olarak biçimlendirip numarayı yeniden yazın.',
       invalid_imei: 'Bu IMEI geçerli değil. 15 hanenin tamamını kontrol edin.',
       invalid_serial: 'Seri numarası 4 ile 30 arası harf ve rakamdan oluşur.',
       invalid_amount: 'Fiyatı TL olarak, 12500 veya 12.500,00 gibi yazın.',
+      foreign_currency:
+        'Bu fiyat döviz olarak yazılmış. TL karşılığını yazın, hücre biçimini de ₺ veya Sayı yapın.',
       invalid_date: 'Tarihi 25.03.2026 gibi, gün başta olacak şekilde yazın.',
       ambiguous_date:
         'Bu dosyada ayı başta yazılmış tarihler var. 25.03.2026 gibi yazın ya da .xlsx dosyasını aktarın.',
