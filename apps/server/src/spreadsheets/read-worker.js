@@ -66,7 +66,16 @@ function chooseDelimiter(text) {
   return candidates[0].delimiter;
 }
 
+/** Counts the lines that have an ASCII letter or digit, which needs no knowledge of the encoding. */
+function countFilledLines() {
+  return Buffer.from(bytes).toString('latin1').match(/\w.*/g)?.length ?? 0;
+}
+
 async function readCsvSheets() {
+  // Decoding a large file takes seconds, so the row limit is checked first.
+  if (countFilledLines() > limits.maxRowCount) {
+    throw new RefusalError({ cause: 'too_many_rows' });
+  }
   const decoder = new AutoDetectDecoderStream({
     defaultEncoding: 'windows-1254',
     minConfidence: 0.96,
