@@ -10,7 +10,7 @@ import { initTRPC, type TRPCError } from '@trpc/server';
 import { getHTTPStatusCodeFromError } from '@trpc/server/http';
 import { object } from 'yup';
 import { authenticateRequest } from '../auth/sessions';
-import { getActiveMembershipOrThrow } from '../memberships/membership-records';
+import { createNotMemberError } from '../memberships/membership-records';
 import type { ServerContext } from '../server-context';
 import { toDomainError, toErrorBody } from './errors';
 
@@ -63,8 +63,11 @@ export const storeProcedure = signedInProcedure.use(
       throw new DomainError('INTERNAL_ERROR', `path=${path} declares no store permission`);
     }
     const { storeId } = validateInput(storeInputSchema, await getRawInput());
-    const { userId } = ctx.session;
-    const membership = await getActiveMembershipOrThrow(ctx.server.database, storeId, userId);
+    const { userId, memberships } = ctx.session;
+    const membership = memberships.find((candidate) => candidate.storeId === storeId);
+    if (!membership) {
+      throw createNotMemberError(storeId);
+    }
     assertPermission(membership, permission);
     return next({ ctx: { membership, access: { storeId, userId, permission } } });
   },

@@ -4,8 +4,10 @@ import {
   DomainError,
   MAX_NAME_LENGTH,
   type Language,
+  type Membership,
   type Timestamp,
 } from '@phone-shop/domain';
+import { sql } from 'kysely';
 import type { ServerContext } from '../server-context';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -16,6 +18,8 @@ export interface Session {
   userId: string;
   email: string;
   expiresAt: Timestamp;
+  /** Active when the request arrived. A write checks its membership again under the store lock. */
+  memberships: (Membership & { storeId: string })[];
 }
 
 export interface Credentials {
@@ -85,12 +89,18 @@ export async function authenticateRequest(
   if (!token) {
     throw new DomainError('UNAUTHORIZED', 'The Authorization header has no bearer token');
   }
-  const session = await server.database
-    .selectFrom('session')
-    .innerJoin('user', 'user.authId', 'session.authId')
-    .select(['session.id', 'user.id as userId', 'user.email', 'session.expiresAt'])
-    .where('session.tokenHash', '=', hashToken(token))
-    .executeTakeFirst();
+  const {
+    rows: [session],
+  } = await sql<Session>`
+    select session.id, "user".id as "userId", email, "expiresAt", (
+      select coalesce(json_agg(member), '[]') from (
+        select "storeId", "userId", role, permissions from membership
+        where "userId" = "user".id and status = 'active'
+      ) as member
+    ) as memberships
+    from session join "user" using ("authId")
+    where "tokenHash" = ${hashToken(token)}
+  `.execute(server.database);
   if (!session || session.expiresAt <= server.clock.getNow().toISOString()) {
     throw new DomainError('UNAUTHORIZED', 'The session is unknown, revoked or expired');
   }

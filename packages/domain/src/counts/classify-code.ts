@@ -38,9 +38,10 @@ async function hasCountedScan(
   const scan = await context.database
     .selectFrom('countScan')
     .select('id')
-    .where('deviceId', '=', deviceId)
+    .where('matchKey', '=', `counted:${deviceId}`)
     .where('countId', '=', resolveAlias(context, countId))
-    .where('result', '=', 'counted')
+    // An equality would let the planner scan the whole count through the index on `result`.
+    .where('result', '!=', 'duplicate')
     .where('deletedAt', 'is', null)
     .executeTakeFirst();
   return scan !== undefined;
