@@ -3,6 +3,7 @@ import {
   executeMutation,
   getCreationColumns,
   isMutationName,
+  redactRejectedInput,
   type ErrorCode,
   type MutationOutcome,
   type PushRequest,
@@ -34,13 +35,14 @@ async function rejectMutation(
   mutation: QueuedMutation,
   errorCode: ErrorCode,
 ): Promise<MutationOutcome> {
+  const input = await redactRejectedInput(context, mutation.name, mutation.input ?? {});
   await context.database
     .insertInto('rejectedMutation')
     .values({
       ...getCreationColumns(context),
       id: mutation.id,
       operationName: mutation.name,
-      inputJson: JSON.stringify(mutation.input ?? {}),
+      inputJson: JSON.stringify(input),
       errorCode,
     })
     .onConflict((conflict) => conflict.column('id').doNothing())

@@ -24,6 +24,33 @@ it("erases the input of a rejected edit, on its author's phone too", async () =>
   ).toEqual([{ inputJson: `{"customerId":"${customerId}"}` }]);
 });
 
+it('stores no personal data of an edit that is rejected after the erasure', async () => {
+  const server = await createTestServer();
+  const owner = await createOwner(server);
+  const customerId = await createCustomer(owner);
+  const staff = await addStaff(server, owner);
+  const staffPhone = await createTestPhone(staff);
+  await staffPhone.runMutation('customers.update', {
+    customerId,
+    changes: { fullName: 'Elif Kaya' },
+  });
+  await owner.runMutation('customers.erase', { customerId });
+  await owner.api.memberships.remove.mutate({
+    storeId: owner.storeId,
+    membershipId: staff.membershipId,
+  });
+
+  await staffPhone.syncAll();
+
+  expect(
+    await server.context.database
+      .selectFrom('rejectedMutation')
+      .select('inputJson')
+      .where('storeId', '=', owner.storeId)
+      .execute(),
+  ).toEqual([{ inputJson: `{"customerId":"${customerId}"}` }]);
+});
+
 it("stops serving the customer's ID image", async () => {
   const server = await createTestServer();
   const owner = await createOwner(server);

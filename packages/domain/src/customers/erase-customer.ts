@@ -45,6 +45,30 @@ async function eraseRejectedInputs(context: MutationContext, customerId: string)
     .execute();
 }
 
+const customerInputSchema = object({ customerId: idSchema.required() }).required();
+
+/** Returns the input to store for a rejected mutation, without an erased customer's data. */
+export async function redactRejectedInput(
+  context: MutationContext,
+  operationName: string,
+  input: unknown,
+): Promise<unknown> {
+  if (
+    !PERSONAL_DATA_OPERATIONS.includes(operationName) ||
+    !customerInputSchema.isValidSync(input, { strict: true })
+  ) {
+    return input;
+  }
+  const erasedCustomer = await context.database
+    .selectFrom('customer')
+    .select('id')
+    .where('storeId', '=', context.storeId)
+    .where('id', '=', input.customerId)
+    .where('searchText', '=', '')
+    .executeTakeFirst();
+  return erasedCustomer ? { customerId: erasedCustomer.id } : input;
+}
+
 /** Keeps the row, so the customer's transactions, debts and payments stay valid. */
 export const eraseCustomer = defineMutation({
   permission: 'owner',
