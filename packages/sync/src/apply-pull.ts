@@ -150,10 +150,7 @@ export async function applyPull(context: SyncContext, pull: CompletePull): Promi
 
   context.partialPulls.delete(storeId);
   if (isReload) {
-    // Started before the announcement, so that the screens' queries run with the new statistics.
-    const optimization = sql`pragma optimize = 0x10002`.execute(context.database);
     publishReload(context, storeId, pull.lastPage.membership);
-    await optimization;
   } else if (tableNames.size > 0) {
     context.publishChange({ storeId, tableNames, isReload });
   }

@@ -1,5 +1,6 @@
 import { buildSyncedTableSql } from './synced-table';
 
+// The replica is never analyzed: a new store's statistics would cause table scans once it grows.
 // Without statistics, SQLite prefers an index that avoids a sort to a more selective one, so a
 // lookup index ends with the sort columns of its query.
 export const tradingSchemaSql = `
