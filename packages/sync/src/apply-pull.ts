@@ -48,9 +48,11 @@ async function upsertJsonRows(
   }
   const columnNames = knownColumns.map((column) => sql.id(column));
   const values = knownColumns.map((column) => sql`value ->> ${sql.lit(columns.indexOf(column))}`);
+  // Materializing each row as JSONB parses it once, instead of looking up its text for each column.
   await sql`
+    with parsedRow as materialized (select jsonb(value) as value from json_each(${rowsJson}))
     insert or replace into ${sql.table(tableName)} (${sql.join(columnNames)})
-    select ${sql.join(values)} from json_each(${rowsJson})
+    select ${sql.join(values)} from parsedRow
   `.execute(database);
 }
 
