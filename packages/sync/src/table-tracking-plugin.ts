@@ -10,6 +10,11 @@ import {
   type UnknownRow,
 } from 'kysely';
 
+/** For each table that triggers maintain, the synced tables whose writes change it. */
+const SOURCE_TABLE_NAMES: Record<string, SyncedTableName[] | undefined> = {
+  countTotal: ['countScan', 'device'],
+};
+
 /** Collects the tables that statements name, so that a write invalidates only its readers. */
 export class TableTrackingPlugin extends OperationNodeTransformer implements KyselyPlugin {
   readonly tableNames = new Set<SyncedTableName>();
@@ -32,7 +37,9 @@ export class TableTrackingPlugin extends OperationNodeTransformer implements Kys
   }
 
   protected override transformTable(node: TableNode): TableNode {
-    this.tableNames.add(node.table.identifier.name as SyncedTableName);
+    const { name } = node.table.identifier;
+    const sourceTableNames = SOURCE_TABLE_NAMES[name] ?? [name as SyncedTableName];
+    sourceTableNames.forEach((tableName) => this.tableNames.add(tableName));
     return node;
   }
 }

@@ -31,7 +31,6 @@ export interface CountSummary extends CountDetails {
 function selectCountDetails(
   context: QueryContext,
 ): SelectQueryBuilder<StoreTables, 'stockCount', CountDetails> {
-  // Reading `countScan` also makes the app rerun these queries whenever the totals change.
   const lastCountedAt = context.database
     .selectFrom('countScan')
     .select(({ fn }) => fn.max('countScan.createdAt').as('createdAt'))
