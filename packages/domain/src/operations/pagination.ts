@@ -49,7 +49,8 @@ export async function fetchPage<
   const rows = await remainingRows
     .orderBy(timestamp, 'desc')
     .orderBy(id, 'desc')
-    .limit(limit + 1)
+    // With a parameter as the limit, PostgreSQL plans every execution again.
+    .limit(sql.lit(limit + 1))
     .execute();
 
   const items = rows.slice(0, limit) as Item[];
