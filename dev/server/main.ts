@@ -1,17 +1,9 @@
-import { networkInterfaces } from 'node:os';
 import { closeOnSignal, runProcess } from '@phone-shop/server';
 import { DEMO_OWNER, DEMO_STAFF } from '../demo/members';
 import { seedDemoData } from '../demo/seed-demo-data';
+import { getLocalNetworkAddress } from '../local-network-address';
 import { createDevServer } from './create-dev-server';
 import { getDatabaseUrl } from './database';
-
-function getLocalNetworkAddress(): string {
-  const addresses = Object.values(networkInterfaces()).flat();
-  return (
-    addresses.find((address) => address?.family === 'IPv4' && !address.internal)?.address ??
-    'localhost'
-  );
-}
 
 await runProcess(async () => {
   const port = process.env.PORT ?? '3000';

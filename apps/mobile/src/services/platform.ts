@@ -1,7 +1,5 @@
 import type { ThemePreference } from '@phone-shop/domain';
 
-export type { ThemePreference };
-
 export type PermissionKind = 'camera' | 'notifications';
 
 /** `denied` can be requested again. `blocked` can change only in the system settings. */

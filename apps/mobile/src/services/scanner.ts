@@ -5,8 +5,8 @@ export interface ScannerViewProps {
   onScan: (text: string) => void;
   onError: () => void;
   isTorchOn: boolean;
-  /** From 0 (none) to 1 (the camera's maximum). */
-  zoom: number;
+  /** Lets a phone that cannot focus closely read a small barcode from further away. */
+  isMagnified: boolean;
   /** Selects the symbologies: `device` (the default) for IMEIs and labels, `product` for retail. */
   codeKind?: 'device' | 'product';
 }

@@ -1,8 +1,8 @@
-import type { Language, Timestamp } from '@phone-shop/domain';
+import type { Language, ThemePreference, Timestamp } from '@phone-shop/domain';
 import { createContext } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import type { KeyValueStorage, Services, ThemePreference } from '../services';
+import type { KeyValueStorage, Services } from '../services';
 import { useRequiredContext } from './required-context';
 
 export interface Credentials {

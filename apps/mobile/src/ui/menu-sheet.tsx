@@ -72,7 +72,12 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactNode 
 
   return (
     <BottomSheet ref={sheetRef} backgroundColor={colors.background} onClose={handleClose}>
-      <ScrollView style={{ maxHeight: height * 0.75 }} contentContainerStyle={styles.content}>
+      <ScrollView
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        style={{ maxHeight: height * 0.75 }}
+        contentContainerStyle={styles.content}
+      >
         <Text role="heading" variant="headline" align="center">
           {title}
         </Text>

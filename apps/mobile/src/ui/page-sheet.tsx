@@ -1,7 +1,8 @@
+import { StatusBar } from 'expo-status-bar';
 import XIcon from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, Platform, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
@@ -21,7 +22,7 @@ interface PageSheetProps {
 /** A native full-height sheet for a picker or a short form. It is open while it is mounted. */
 export function PageSheet({ title, onClose, headerAction, children }: PageSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const styles = useStyles();
   return (
     <Modal
@@ -32,6 +33,8 @@ export function PageSheet({ title, onClose, headerAction, children }: PageSheetP
       statusBarTranslucent
       navigationBarTranslucent
     >
+      {/* On Android the sheet is behind the status bar, and its theme can differ from the app's. */}
+      {Platform.OS === 'android' && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
       <SafeAreaProvider>
         <HeaderlessScreen>
           <Row gap="sm" style={styles.header}>

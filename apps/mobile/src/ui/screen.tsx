@@ -1,5 +1,5 @@
-import { Stack } from 'expo-router';
-import { createContext, use, type ReactNode } from 'react';
+import { Stack, useNavigation } from 'expo-router';
+import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from './layout';
@@ -15,6 +15,16 @@ export function useBottomInset(): number {
   return use(IsAboveTabBarContext) ? 0 : insets.bottom;
 }
 
+/** Shows `children` at the right of the native header while it is mounted. */
+export function HeaderAction({ children }: { children: ReactNode }): ReactNode {
+  const navigation = useNavigation();
+  useLayoutEffect(() => {
+    navigation.setOptions({ headerRight: () => children });
+    return () => navigation.setOptions({ headerRight: undefined });
+  }, [navigation, children]);
+  return null;
+}
+
 interface ScreenProps {
   title: string;
   headerAction?: ReactNode;
@@ -26,9 +36,8 @@ export function Screen({ title, headerAction, children }: ScreenProps): ReactNod
   const styles = useStyles();
   return (
     <View style={styles.screen}>
-      <Stack.Screen
-        options={{ title, headerRight: headerAction ? () => headerAction : undefined }}
-      />
+      <Stack.Screen options={{ title }} />
+      {Boolean(headerAction) && <HeaderAction>{headerAction}</HeaderAction>}
       {children}
     </View>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   TextInput as NativeTextInput,
   StyleSheet,
@@ -14,6 +15,7 @@ export interface TextInputProps extends NativeTextInputProps {
 
 /** A themed input without a frame. It sets no line height, which misaligns text on iOS. */
 export function TextInput({ variant = 'bodyMedium', style, ...props }: TextInputProps): ReactNode {
+  const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const { fontFamily, fontSize } = typography[variant];
   return (
@@ -21,6 +23,8 @@ export function TextInput({ variant = 'bodyMedium', style, ...props }: TextInput
       autoComplete="off"
       autoCorrect={false}
       returnKeyType="done"
+      // The button above an iOS number pad otherwise has an English label.
+      inputAccessoryViewButtonLabel={t('common.done')}
       submitBehavior="blurAndSubmit"
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={2}

@@ -27,6 +27,8 @@ export function Text({
         typography[variant],
         { color: colors[color], textAlign: align },
         isTabular && { fontVariant: ['tabular-nums'] },
+        // iOS scales the font but not the line height, so a rounded frame would never fit the text.
+        props.adjustsFontSizeToFit && { lineHeight: undefined },
         style,
       ]}
       {...props}

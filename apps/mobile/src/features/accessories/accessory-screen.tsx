@@ -40,7 +40,8 @@ export function AccessoryScreen(): ReactNode {
   const { accessoryId } = useLocalSearchParams<{ accessoryId: string }>();
   const query = useLocalQuery('accessories.get', { accessoryId });
   return (
-    <Screen title="" headerAction={query.isSuccess && <AccessoryMenu accessory={query.data} />}>
+    <Screen title="">
+      {query.isSuccess && <AccessoryMenu accessory={query.data} />}
       <QueryBoundary query={query}>
         {(accessory) => <AccessoryDetails accessory={accessory} />}
       </QueryBoundary>

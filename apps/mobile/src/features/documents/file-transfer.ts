@@ -61,13 +61,22 @@ export function createUploadTransport(
   };
 }
 
+/** On Android, Expo's fetch resolves with a partial body if the connection fails during it. */
+export async function readResponseBytes(response: Response): Promise<Uint8Array> {
+  const bytes = new Uint8Array(await response.arrayBuffer().catch(throwNetworkError));
+  if (bytes.length < Number(response.headers.get('content-length'))) {
+    throw new DomainError('SERVICE_UNAVAILABLE', `The body ended at byteCount=${bytes.length}`);
+  }
+  return bytes;
+}
+
 async function fetchFile(network: Network, token: string, key: DocumentKey): Promise<Uint8Array> {
   const { url, headers } = buildFileRequest(network, token, key);
   const response = await network.fetch(url, { headers }).catch(throwNetworkError);
   if (!response.ok) {
     throw toResponseError(response.status, await response.text().catch(throwNetworkError));
   }
-  return new Uint8Array(await response.arrayBuffer().catch(throwNetworkError));
+  return readResponseBytes(response);
 }
 
 export function downloadFile(

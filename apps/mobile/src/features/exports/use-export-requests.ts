@@ -11,7 +11,7 @@ import { useConnection, useCurrentStore } from '../../data';
 import { useFormat } from '../../i18n';
 import { useServices, type SharedFile } from '../../services';
 import { useToday } from '../../state/use-today';
-import { throwNetworkError, toResponseError } from '../documents/file-transfer';
+import { readResponseBytes, throwNetworkError, toResponseError } from '../documents/file-transfer';
 
 const EXPORT_TIMEOUT_MS = 2 * 60_000;
 
@@ -53,7 +53,7 @@ export function useExportRequests(): ExportRequests {
     return {
       fileName: `${t(`exporting.kinds.${kind}.fileName`)}-${dates}.xlsx`,
       mimeType: XLSX_MIME_TYPE,
-      bytes: new Uint8Array(await waitForNetwork(response.arrayBuffer())),
+      bytes: await waitForNetwork(readResponseBytes(response)),
     };
   }
 

@@ -21,9 +21,6 @@ import {
 } from '../../ui';
 import { CameraPreview } from './camera-preview';
 
-/** Lets a phone that cannot focus closely read a small barcode from further away. */
-export const MAGNIFIED_ZOOM = 0.15;
-
 export interface ScannerSheetProps<Value> {
   title: string;
   hint: string;
@@ -85,7 +82,7 @@ export function ScannerSheet<Value>({
             codeKind={codeKind}
             onScan={handleScan}
             isTorchOn={isTorchOn}
-            zoom={isMagnified ? MAGNIFIED_ZOOM : 0}
+            isMagnified={isMagnified}
           >
             <Viewfinder />
           </CameraPreview>

@@ -10,7 +10,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOffline } from '../../../data';
 import { Badge, Column, createStyles, IconButton, radii, Row, spacing, Text } from '../../../ui';
 import { CameraPreview } from '../../scanner/camera-preview';
-import { MAGNIFIED_ZOOM } from '../../scanner/scanner-sheet';
 import { PANEL_RADIUS } from './count-panel';
 import { ScanBanner } from './scan-banner';
 import type { ScanSession } from './scan-session';
@@ -58,11 +57,7 @@ export const CountCamera = memo(function CountCamera({
         )}
       </Column>
       {!isCovered && (
-        <CameraPreview
-          onScan={session.handleFrame}
-          isTorchOn={isTorchOn}
-          zoom={isMagnified ? MAGNIFIED_ZOOM : 0}
-        >
+        <CameraPreview onScan={session.handleFrame} isTorchOn={isTorchOn} isMagnified={isMagnified}>
           <Column isFlexible style={styles.aimingArea}>
             <Viewfinder session={session} />
             <View style={styles.zoomButton}>

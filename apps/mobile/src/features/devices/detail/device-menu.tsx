@@ -1,17 +1,16 @@
 import { getDeviceName, type QueryOutput } from '@phone-shop/domain';
 import { router } from 'expo-router';
 import ArrowLeftRightIcon from 'lucide-react-native/icons/arrow-left-right';
-import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import PackageXIcon from 'lucide-react-native/icons/package-x';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import TrashIcon from 'lucide-react-native/icons/trash-2';
 import UndoIcon from 'lucide-react-native/icons/undo-2';
 import WrenchIcon from 'lucide-react-native/icons/wrench';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHasPermission, useRunMutation } from '../../../data';
 import { useRunAction } from '../../../feedback';
-import { IconButton, MenuSheet, type MenuItem } from '../../../ui';
+import { HeaderMenu, type MenuItem } from '../../../ui';
 import { listDevicePaperwork } from '../../paperwork/paperwork-requests';
 import { usePaperworkMenu } from '../../paperwork/use-paperwork-menu';
 import { useTransferDestinations } from '../../transfers/transfer-screen';
@@ -51,7 +50,6 @@ function useDeleteItem(device: Device): MenuItem {
 
 export function DeviceMenu({ device }: { device: Device }): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const canDelete = useHasPermission('deleteRecords');
   const deleteItem = useDeleteItem(device);
   const isOwner = useHasPermission('owner');
@@ -78,15 +76,7 @@ export function DeviceMenu({ device }: { device: Device }): ReactNode {
 
   return (
     <>
-      <IconButton
-        icon={EllipsisIcon}
-        variant="plain"
-        label={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <MenuSheet title={getDeviceName(device)} items={items} onClose={() => setIsOpen(false)} />
-      )}
+      <HeaderMenu title={getDeviceName(device)} items={items} />
       {paperwork.sheet}
     </>
   );

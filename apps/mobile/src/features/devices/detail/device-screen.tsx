@@ -96,7 +96,8 @@ export function DeviceScreen(): ReactNode {
   const { deviceId } = useLocalSearchParams<{ deviceId: string }>();
   const query = useLocalQuery('devices.get', { deviceId });
   return (
-    <Screen title="" headerAction={query.isSuccess && <DeviceMenu device={query.data} />}>
+    <Screen title="">
+      {query.isSuccess && <DeviceMenu device={query.data} />}
       <QueryBoundary query={query}>{(device) => <DeviceDetails device={device} />}</QueryBoundary>
     </Screen>
   );
