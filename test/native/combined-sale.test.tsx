@@ -26,7 +26,7 @@ it('sells against a trade-in, with a payment and the rest on credit', async () =
   await fillField('Cash', '19000');
   await pressControl(/Choose buyer/);
   await pressControl(/Elif Şahin/);
-  await pressControl('Sell for ₺42,000');
+  await pressControl('Sell · ₺24,000 to pay');
 
   await screen.findByText('Sale saved');
   expect(screen.getByText('₺5,000')).toBeVisible();

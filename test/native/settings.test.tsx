@@ -48,7 +48,7 @@ it('saves a language chosen offline to the account after reconnecting', async ()
   await screen.findByText('Offline');
   await pressControl(/Language/);
   await pressControl('Türkçe');
-  await screen.findByText('Çevrimdışı');
+  await screen.findByText('İnternet yok');
 
   act(() => phone.fakePlatform.setConnected(true));
 

@@ -51,12 +51,12 @@ export async function captureSale(context: SceneContext) {
   await pressControl(t('sales.splitPayment'));
   await fillField(t('cash.methods.cash'), '10000');
   await fillField(t('cash.methods.card'), '9000');
-  await pressControl(/^Sell for|ile sat$/);
+  await pressControl(/^Sell |^Sat · /);
   await captureScreen('sale-split-invalid', t('errors.CUSTOMER_REQUIRED'));
   await pressControl(t('sales.remainderOnCredit'), 'switch');
   await pressRow(t('customers.choose.buyer'));
   await pressRow('0500');
-  await pressControl(/^Sell for|ile sat$/);
+  await pressControl(/^Sell |^Sat · /);
   await captureScreen('sale-result', t('sales.saved'));
 }
 
@@ -98,7 +98,7 @@ export async function captureConflict(context: SceneContext) {
   );
   await waitForText(t('sales.price'));
   await setConnected(false);
-  await pressControl(/^Sell for|ile sat$/);
+  await pressControl(/^Sell |^Sat · /);
   await waitForText(t('sales.saved'));
   await sellDevice(owner, device);
   await setConnected(true);

@@ -4,6 +4,7 @@ export * from './field-schemas';
 export * from './form-field';
 export * from './form-text-field';
 export * from './one-time-code';
+export * from './online-actions';
 export * from './submit-button';
 export * from './use-app-form';
 export * from './use-close-saved-form';

@@ -84,10 +84,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
   },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
 });

@@ -13,6 +13,7 @@ export * from './footer';
 export * from './header-menu';
 export * from './icon';
 export * from './icon-button';
+export * from './identity-header';
 export * from './layout';
 export * from './list-row';
 export * from './menu-sheet';

@@ -10,6 +10,8 @@ import { useIsCompact } from './use-is-compact';
 interface ListRowProps extends RowFrameProps {
   title: string;
   titleColor?: ColorName;
+  /** Shortens the title in its middle, for text without spaces such as an e-mail address. */
+  isTitleSingleLine?: boolean;
   subtitle?: string | null;
   /** An amount or a count. It never truncates. */
   value?: string | null;
@@ -25,6 +27,7 @@ interface ListRowProps extends RowFrameProps {
 export function ListRow({
   title,
   titleColor,
+  isTitleSingleLine,
   subtitle,
   value,
   valueColor,
@@ -64,7 +67,8 @@ export function ListRow({
         <Text
           variant="bodyStrong"
           color={isStruckThrough ? 'textMuted' : titleColor}
-          numberOfLines={2}
+          numberOfLines={isTitleSingleLine ? 1 : 2}
+          ellipsizeMode={isTitleSingleLine ? 'middle' : 'tail'}
           style={decoration}
         >
           {title}

@@ -42,7 +42,7 @@ function CashMovementList(): ReactNode {
       renderSectionHeader={(date) => (
         <SectionHeader
           title={formatDay(date)}
-          detail={formatSignedMoney(summary?.byDate[date]?.netKurus ?? 0)}
+          detail={summary?.byDate[date] && formatSignedMoney(summary.byDate[date].netKurus)}
         />
       )}
       renderRow={(movement) => <CashMovementRow movement={movement} />}

@@ -13,7 +13,7 @@ export function NewCashEntryScreen(): ReactNode {
   const showToast = useShowToast();
 
   async function saveEntry(entry: CashEntry): Promise<void> {
-    await saveMutation({ ...entry, movementId: random.createId() });
+    await saveMutation({ ...entry, movementId: rejectedInput?.movementId ?? random.createId() });
     playHaptic('success');
     showToast({ message: t('cash.saved') });
     router.back();

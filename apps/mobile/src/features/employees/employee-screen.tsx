@@ -11,11 +11,16 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { useAccount, useConnection, useCurrentStore } from '../../data';
 import { NotFoundState, PermissionBoundary, QueryBoundary, useConfirm } from '../../feedback';
-import { FormField, useAppForm, useCloseSavedForm, useDiscardGuard } from '../../forms';
+import {
+  FormField,
+  OfflineReason,
+  OnlineSubmitButton,
+  useAppForm,
+  useCloseSavedForm,
+  useDiscardGuard,
+} from '../../forms';
 import { useFormat } from '../../i18n';
-import { Badge, Notice, Screen, ScrollBody } from '../../ui';
-import { IdentityHeader } from '../settings/identity-header';
-import { OfflineReason, OnlineSubmitButton } from '../settings/online-actions';
+import { Badge, IdentityHeader, Notice, Screen, ScrollBody } from '../../ui';
 import { AccessEditor, useConfirmOwnerRole } from './access-editor';
 import { AccessSummary } from './access-summary';
 import { EmployeeActions } from './employee-actions';

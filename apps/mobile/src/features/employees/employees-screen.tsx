@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useCurrentStore, useIsOffline } from '../../data';
 import { PermissionBoundary, QueryBoundary } from '../../feedback';
+import { OfflineReason } from '../../forms';
 import { joinDetails } from '../../i18n';
 import {
   Button,
@@ -17,7 +18,6 @@ import {
   ScrollBody,
   Section,
 } from '../../ui';
-import { OfflineReason } from '../settings/online-actions';
 import { EmployeeAvatar } from './employee-avatar';
 import { useEmployees } from './use-employees';
 
@@ -29,6 +29,7 @@ function EmployeeRow({ employee }: { employee: Employee }): ReactNode {
     <ListRow
       leading={<EmployeeAvatar employee={employee} />}
       title={name ?? email}
+      isTitleSingleLine={name === null}
       subtitle={joinDetails(
         t(`employees.roles.${role}`),
         permissions.length > 0 && t('employees.permissionCount', { count: permissions.length }),

@@ -4,11 +4,19 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useConnection, useIsOffline, useRefresh } from '../../data';
 import { useRunAction } from '../../feedback';
+import { OfflineReason } from '../../forms';
 import { joinDetails } from '../../i18n';
-import { Badge, Button, ChipGroup, Column, IconCircle, ScrollBody, spacing } from '../../ui';
-import { IdentityHeader } from '../settings/identity-header';
+import {
+  Badge,
+  Button,
+  ChipGroup,
+  Column,
+  IconCircle,
+  IdentityHeader,
+  ScrollBody,
+  spacing,
+} from '../../ui';
 import { NamePromptField, useNamePrompt } from '../settings/name-prompt';
-import { OfflineReason } from '../settings/online-actions';
 import { useSelectStore } from '../stores/store-selection';
 import { AccessSummary } from './access-summary';
 

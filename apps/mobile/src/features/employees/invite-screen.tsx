@@ -8,12 +8,12 @@ import {
   emailFieldSchema,
   FormField,
   FormTextField,
+  OnlineSubmitButton,
   useAppForm,
   useCloseSavedForm,
   useDiscardGuard,
 } from '../../forms';
 import { Screen, ScrollBody } from '../../ui';
-import { OnlineSubmitButton } from '../settings/online-actions';
 import { AccessEditor, useConfirmOwnerRole } from './access-editor';
 import { getInvitationErrorMessage } from './invitation-error';
 

@@ -6,6 +6,7 @@ import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../data';
+import { OfflineReason } from '../../forms';
 import { useFormat } from '../../i18n';
 import {
   Button,
@@ -19,7 +20,6 @@ import {
   ScrollBody,
   Text,
 } from '../../ui';
-import { OfflineReason } from '../settings/online-actions';
 import { SampleSheet } from './sample-sheet';
 import { useFileUpload, type UploadedFile } from './use-file-upload';
 

@@ -1,6 +1,6 @@
 import {
   countDaysBetween,
-  type CashTotals,
+  sumAmounts,
   type Period,
   type PlainDate,
   type ProfitSummary,
@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n';
 import { Column, createStyles, DIVIDER_WIDTH, Row, spacing, Text } from '../../ui';
-import { getChartBuckets } from '../home/chart-buckets';
+import { groupIntoBuckets } from '../periods/chart-buckets';
 import { getBarSpan } from './bar-spans';
 
 const CHART_HEIGHT = 104;
@@ -24,13 +24,9 @@ function getProfitBuckets({
   period,
   profitByDate,
 }: ProfitChartProps): { startDate: PlainDate; profitKurus: number }[] {
-  const totalsByDate: Record<PlainDate, CashTotals> = {};
-  for (const [date, profitKurus] of Object.entries(profitByDate)) {
-    totalsByDate[date] = { incomeKurus: profitKurus, expenseKurus: 0, netKurus: profitKurus };
-  }
-  return getChartBuckets(period, totalsByDate).map(({ startDate, incomeKurus }) => ({
+  return groupIntoBuckets(period, profitByDate).map(({ startDate, values }) => ({
     startDate,
-    profitKurus: incomeKurus,
+    profitKurus: sumAmounts(values),
   }));
 }
 

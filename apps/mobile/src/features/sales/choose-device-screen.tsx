@@ -1,3 +1,4 @@
+import { parseImei } from '@phone-shop/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,11 @@ export function ChooseDeviceScreen(): ReactNode {
     [rejectedMutationId],
   );
 
+  const identifyAction = {
+    label: t('identify.title'),
+    onPress: () => router.navigate({ pathname: '/devices/identify', params: { code: search } }),
+  };
+
   return (
     <Screen title={t('sales.chooseDevice')}>
       <Toolbar>
@@ -31,7 +37,11 @@ export function ChooseDeviceScreen(): ReactNode {
         renderRow={(device) => <DeviceRow device={device} today={today} onSelect={openSale} />}
         emptyState={
           search ? (
-            <NoResultsState search={search} onClear={() => setSearch('')} />
+            <NoResultsState
+              search={search}
+              onClear={() => setSearch('')}
+              secondaryAction={parseImei(search) ? identifyAction : undefined}
+            />
           ) : (
             <EmptyStockState />
           )

@@ -10,6 +10,7 @@ import {
   useDiscardGuard,
   type AppForm,
 } from '../../forms';
+import { useFormat } from '../../i18n';
 import { useServices } from '../../services';
 import { RowGroup, ScrollBody } from '../../ui';
 import { useLastPriceHint } from '../catalog/use-last-price-hint';
@@ -22,7 +23,7 @@ import { openTransactionResult } from '../transactions/open-transaction-result';
 import { SaleExtras } from './sale-extras';
 import { toSaleFormValues, toSaleInput, type SaleFormValues } from './sale-form-values';
 import { BuyerFields, PaymentFields } from './settlement-fields';
-import { settlementFormSchema } from './settlement-values';
+import { getSettlementTotals, settlementFormSchema } from './settlement-values';
 import { useConfirmBelowCost } from './use-confirm-below-cost';
 
 type Device = QueryOutput<'devices.get'>;
@@ -74,6 +75,33 @@ function TradeInSmsToggle(): ReactNode {
   );
 }
 
+/** Names the balance in place of the price if a trade-in or accessories make them differ. */
+function SellButton({ form }: { form: AppForm<SaleFormValues> }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const balanceKurus = useWatch({
+    control: form.control,
+    compute: (values) => getSettlementTotals(values).balanceKurus,
+  });
+
+  function getAmountLabel(price: string): string {
+    if (price === formatMoney(balanceKurus)) {
+      return t('sales.sellFor', { amount: price });
+    }
+    const amount = formatMoney(Math.abs(balanceKurus));
+    return t(balanceKurus < 0 ? 'sales.sellAndPay' : 'sales.sellWithBalance', { amount });
+  }
+
+  return (
+    <AmountSubmitButton
+      form={form}
+      amountName="price"
+      label={t('sales.save')}
+      getAmountLabel={getAmountLabel}
+    />
+  );
+}
+
 export function SaleForm({ device }: { device: Device }): ReactNode {
   const { t } = useTranslation();
   const lastPriceHint = useLastPriceHint('sale', device, device.storageGb);
@@ -81,16 +109,7 @@ export function SaleForm({ device }: { device: Device }): ReactNode {
   useDiscardGuard(form);
   return (
     <FormProvider {...form}>
-      <ScrollBody
-        footer={
-          <AmountSubmitButton
-            form={form}
-            amountName="price"
-            label={t('sales.save')}
-            getAmountLabel={(amount) => t('sales.sellFor', { amount })}
-          />
-        }
-      >
+      <ScrollBody footer={<SellButton form={form} />}>
         <RowGroup>
           <DeviceSummaryRow device={device} />
         </RowGroup>

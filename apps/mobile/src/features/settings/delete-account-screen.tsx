@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useCurrentStore, useIsOffline, useServerQuery } from '../../data';
 import { QueryBoundary } from '../../feedback';
+import { OfflineReason } from '../../forms';
 import {
   Button,
   FieldMessage,
@@ -22,7 +23,6 @@ import {
   Section,
 } from '../../ui';
 import { useSelectStore } from '../stores/store-selection';
-import { OfflineReason } from './online-actions';
 import { useDeleteAccount } from './use-delete-account';
 
 const OUTCOME_APPEARANCES = {

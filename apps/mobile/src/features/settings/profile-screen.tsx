@@ -6,14 +6,13 @@ import { useAccount, useConnection } from '../../data';
 import {
   createTextFieldSchema,
   FormTextField,
+  OnlineSubmitButton,
   requireText,
   useAppForm,
   useCloseSavedForm,
   useDiscardGuard,
 } from '../../forms';
-import { Avatar, Screen, ScrollBody } from '../../ui';
-import { IdentityHeader } from './identity-header';
-import { OnlineSubmitButton } from './online-actions';
+import { Avatar, IdentityHeader, Screen, ScrollBody } from '../../ui';
 
 const schema = object({ name: requireText(createTextFieldSchema(MAX_NAME_LENGTH)) });
 

@@ -3,9 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefresh, useSyncState } from '../../data';
 import { useFormat } from '../../i18n';
-import { Button, DetailRow, IconCircle, RowGroup, Screen, ScrollBody } from '../../ui';
+import {
+  Button,
+  DetailRow,
+  IconCircle,
+  IdentityHeader,
+  RowGroup,
+  Screen,
+  ScrollBody,
+} from '../../ui';
 import { useUnsavedMutations } from '../sync/use-unsaved-mutations';
-import { IdentityHeader } from './identity-header';
 import { useSyncSummary } from './use-sync-summary';
 import { useUnsentFileCount } from './use-unsent-file-count';
 

@@ -7,6 +7,7 @@ import {
   Column,
   IconButton,
   IconCircle,
+  IdentityHeader,
   RowGroup,
   ScrollBody,
   spacing,
@@ -15,7 +16,6 @@ import {
 } from '../../ui';
 import { CustomerRow } from '../customers/customer-row';
 import { DeviceSummaryRow } from '../devices/device-row';
-import { IdentityHeader } from '../settings/identity-header';
 
 interface ConfirmationLayoutProps {
   confirmation: SmsConfirmation;

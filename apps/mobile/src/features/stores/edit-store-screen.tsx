@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '../../data';
 import { NoPermissionState } from '../../feedback';
-import { useCloseSavedForm, useDiscardGuard } from '../../forms';
+import { OnlineSubmitButton, useCloseSavedForm, useDiscardGuard } from '../../forms';
 import { Screen, ScrollBody } from '../../ui';
-import { OnlineSubmitButton } from '../settings/online-actions';
 import { StoreFormFields, toStoreFields, useStoreForm } from './store-form';
 import { useRouteStore } from './store-selection';
 

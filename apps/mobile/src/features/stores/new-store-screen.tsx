@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiscardGuard } from '../../forms';
+import { OnlineSubmitButton, useDiscardGuard } from '../../forms';
 import { Notice, Screen, ScrollBody } from '../../ui';
-import { OnlineSubmitButton } from '../settings/online-actions';
 import { StoreFormFields, useStoreForm } from './store-form';
 import { useCreateStore } from './use-create-store';
 

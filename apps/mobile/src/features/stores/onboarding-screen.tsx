@@ -2,6 +2,7 @@ import StoreIcon from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../data';
+import { OnlineSubmitButton } from '../../forms';
 import {
   Button,
   Column,
@@ -16,7 +17,6 @@ import {
 import { useSignOut } from '../auth/use-sign-out';
 import { InvitationAcceptance } from '../employees/invitation-acceptance';
 import { NamePromptField, useNamePrompt } from '../settings/name-prompt';
-import { OnlineSubmitButton } from '../settings/online-actions';
 import { useDeleteAccount } from '../settings/use-delete-account';
 import { StoreFormFields, useStoreForm } from './store-form';
 import { useCreateStore } from './use-create-store';

@@ -6,11 +6,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentStore, useSyncState } from '../../data';
 import { NotFoundState } from '../../feedback';
-import { Badge, Button, DetailRow, IconCircle, RowGroup, Screen, ScrollBody } from '../../ui';
+import { OfflineReason } from '../../forms';
+import {
+  Badge,
+  Button,
+  DetailRow,
+  IconCircle,
+  IdentityHeader,
+  RowGroup,
+  Screen,
+  ScrollBody,
+} from '../../ui';
 import { AccessSummary } from '../employees/access-summary';
-import { IdentityHeader } from '../settings/identity-header';
 import { LinkRow } from '../settings/link-row';
-import { OfflineReason } from '../settings/online-actions';
 import { LeaveStoreButton } from './leave-store-button';
 import { useRouteStore, useSelectStore } from './store-selection';
 

@@ -145,7 +145,7 @@ export const accessories = defineMessages({
       correction: 'Düzeltme',
     },
     submit: { in: 'Stoğa ekle', sale: 'Sat', gift: 'Hediye et', correction: 'Stoğu düzelt' },
-    submitTotal: { in: '{{total}} ile al', sale: '{{total}} ile sat' },
+    submitTotal: { in: 'Satın al · {{total}}', sale: 'Sat · {{total}}' },
     recorded: {
       in: 'Stoğa eklendi',
       sale: 'Satış kaydedildi',

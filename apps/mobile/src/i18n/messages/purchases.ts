@@ -13,7 +13,7 @@ export const purchases = defineMessages({
     title: 'Alış',
     price: 'Alış fiyatı',
     save: 'Alışı kaydet',
-    buyFor: '{{amount}} ile al',
+    buyFor: 'Satın al · {{amount}}',
     saved: 'Alış kaydedildi',
     sellerRequired: 'Sıfır olmayan cihazlarda zorunlu',
   },

@@ -144,7 +144,7 @@ export const settings = defineMessages({
     syncTitles: {
       synced: 'Güncel',
       syncing: 'Eşitleniyor',
-      offline: 'Çevrimdışı',
+      offline: 'İnternet yok',
       failing: 'Eşitlenemiyor',
     },
     syncMessages: {

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useIsOffline } from '../../data';
-import { SubmitButton, type AppForm } from '../../forms';
-import { FieldMessage } from '../../ui';
+import { useIsOffline } from '../data';
+import { FieldMessage } from '../ui';
+import { SubmitButton } from './submit-button';
+import type { AppForm } from './use-app-form';
 
 /** The reason beside an action that only the server can perform. Renders nothing while online. */
 export function OfflineReason(): ReactNode {

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, spacing, Text } from '../../ui';
+import { Column } from './layout';
+import { Text } from './text';
+import { spacing } from './tokens';
 
 interface IdentityHeaderProps {
   /** An `Avatar` or an `IconCircle`. */
