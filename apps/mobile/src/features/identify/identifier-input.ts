@@ -16,7 +16,7 @@ export interface IdentifierInput {
   imei2?: string;
 }
 
-export const EMPTY_IDENTIFIER_INPUT: IdentifierInput = { kind: 'imei', text: '' };
+const EMPTY_IDENTIFIER_INPUT: IdentifierInput = { kind: 'imei', text: '' };
 
 export function toIdentifierInput(code: DeviceCode | null): IdentifierInput {
   if (code?.type === 'imei') {
