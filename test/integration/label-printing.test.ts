@@ -1,9 +1,13 @@
+import { createRequire } from 'node:module';
 import { encodePng, encodePrintJob, type Bitmap } from '@phone-shop/labels';
 import { describe, expect, it } from 'vitest';
-import { zplToBase64MultipleAsync } from 'zpl-renderer-js';
 import { renderDeviceLabel } from '../support/labels-fixtures';
 import { decodePng, readQrCode } from '../support/labels-images';
 import { openTcpConnection, startTcpPrinter } from '../support/labels-tcp-printer';
+
+// The package's ES module build names a source map that it does not ship.
+const require = createRequire(import.meta.url);
+const { zplToBase64MultipleAsync } = require('zpl-renderer-js');
 
 /** Returns the ZPL that a printer on loopback receives. */
 async function printOverTcp(...bitmaps: Bitmap[]) {
