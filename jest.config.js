@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
@@ -38,6 +39,8 @@ function createProject({ watchPlugins: _watchPlugins, ...preset }) {
 export default {
   globalSetup: '<rootDir>/test/native/support/global-setup.cjs',
   globalTeardown: '<rootDir>/test/native/support/global-teardown.cjs',
+  maxWorkers: Math.min(4, availableParallelism()),
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 180_000,
   projects: [createProject(iosPreset), createProject(androidPreset)],
 };

@@ -1,9 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const CONTRACT_TESTS = 'packages/**/*.contract.test.ts';
 
 export default defineConfig({
   test: {
+    // Each worker runs a server, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(3, availableParallelism()),
     globalSetup: 'test/support/vitest-global-setup.ts',
     projects: [
       { name: 'sqlite', include: [CONTRACT_TESTS], provide: { dialect: 'sqlite' as const } },
