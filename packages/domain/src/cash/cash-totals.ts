@@ -1,4 +1,6 @@
+import { sql, type RawBuilder } from 'kysely';
 import type { QueryContext } from '../operations/context';
+import { sumAmounts } from '../values/money';
 import type { Period, PlainDate } from '../values/period';
 import type { CashDirection, PaymentMethod } from './tables';
 
@@ -14,48 +16,44 @@ export interface CashSummary extends CashTotals {
   byDate: Record<PlainDate, CashTotals>;
 }
 
-function createEmptyTotals(): CashTotals {
-  return { incomeKurus: 0, expenseKurus: 0, netKurus: 0 };
+export function createCashTotals(incomeKurus: number, expenseKurus: number): CashTotals {
+  return { incomeKurus, expenseKurus, netKurus: incomeKurus - expenseKurus };
 }
 
-function addAmount(totals: CashTotals, direction: CashDirection, amountKurus: number): void {
-  totals[direction === 'in' ? 'incomeKurus' : 'expenseKurus'] += amountKurus;
-  totals.netKurus = totals.incomeKurus - totals.expenseKurus;
+export function sumCashTotals(totals: CashTotals[]): CashTotals {
+  return createCashTotals(
+    sumAmounts(totals.map(({ incomeKurus }) => incomeKurus)),
+    sumAmounts(totals.map(({ expenseKurus }) => expenseKurus)),
+  );
 }
 
-export async function calculateCashSummary(
+function selectDirectionTotal(direction: CashDirection): RawBuilder<number> {
+  return sql`coalesce(sum("amountKurus") filter (where direction = ${sql.lit(direction)}), 0)`;
+}
+
+/** Returns the period's totals for each value of `groupColumn` that has a movement. */
+export async function groupCashTotals(
   context: QueryContext,
   period: Period,
-): Promise<CashSummary> {
+  groupColumn: 'businessDate' | 'paymentMethod',
+): Promise<Record<string, CashTotals>> {
   const groups = await context.database
     .selectFrom('cashMovement')
-    .select(({ fn }) => [
-      'businessDate',
-      'direction',
-      'paymentMethod',
-      fn.sum<number>('amountKurus').as('amountKurus'),
+    .select([
+      `${groupColumn} as groupKey`,
+      selectDirectionTotal('in').as('incomeKurus'),
+      selectDirectionTotal('out').as('expenseKurus'),
     ])
     .where('storeId', '=', context.storeId)
     .where('businessDate', '>=', period.startDate)
     .where('businessDate', '<', period.endDate)
     .where('reversedAt', 'is', null)
-    .groupBy(['businessDate', 'direction', 'paymentMethod'])
+    .groupBy(groupColumn)
     .execute();
-
-  const summary: CashSummary = {
-    ...createEmptyTotals(),
-    byPaymentMethod: {
-      cash: createEmptyTotals(),
-      card: createEmptyTotals(),
-      transfer: createEmptyTotals(),
-    },
-    byDate: {},
-  };
-  for (const { businessDate, direction, paymentMethod, amountKurus } of groups) {
-    summary.byDate[businessDate] ??= createEmptyTotals();
-    addAmount(summary, direction, amountKurus);
-    addAmount(summary.byPaymentMethod[paymentMethod], direction, amountKurus);
-    addAmount(summary.byDate[businessDate], direction, amountKurus);
-  }
-  return summary;
+  return Object.fromEntries(
+    groups.map(({ groupKey, incomeKurus, expenseKurus }) => [
+      groupKey,
+      createCashTotals(incomeKurus, expenseKurus),
+    ]),
+  );
 }

@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { calculateCashSummary } from '../cash/cash-totals';
+import { groupCashTotals, sumCashTotals } from '../cash/cash-totals';
 import { defineQuery } from '../operations/define-operation';
 import { periodSchema } from '../operations/schemas';
 
@@ -10,10 +10,7 @@ export const getDashboardSummary = defineQuery({
   input: object({ period: periodSchema.required() }).exact(),
 
   async runQuery(context, { period }) {
-    const { incomeKurus, expenseKurus, netKurus, byDate } = await calculateCashSummary(
-      context,
-      period,
-    );
+    const cashByDate = await groupCashTotals(context, period, 'businessDate');
     const groups = await context.database
       .selectFrom('deviceTransaction')
       .select(({ fn }) => [
@@ -38,10 +35,8 @@ export const getDashboardSummary = defineQuery({
       saleCount: sales.transactionCount,
       returnCount: returns.transactionCount,
       saleTotalKurus: sales.totalKurus - returns.totalKurus,
-      incomeKurus,
-      expenseKurus,
-      netKurus,
-      cashByDate: byDate,
+      ...sumCashTotals(Object.values(cashByDate)),
+      cashByDate,
     };
   },
 });
