@@ -41,9 +41,9 @@ describe('a ZPL printer', () => {
 
     const [printedLabel] = await renderZpl(await printOverTcp(bitmap));
 
-    const printed = await decodePng(printedLabel);
+    const printedImage = await decodePng(printedLabel);
     const preview = await decodePng(encodePng(bitmap, 203));
-    expect(printed.pixels.equals(preview.pixels)).toBe(true);
+    expect(printedImage.pixels.equals(preview.pixels)).toBe(true);
   });
 
   it.each(['^XZ^XA~JR', '<script>alert(1)</script>'])(

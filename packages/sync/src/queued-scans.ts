@@ -1,18 +1,9 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { selectQueuedMutations } from './replica/outbox';
 import type { ReplicaDatabase, ReplicaTables } from './replica/tables';
 
 // A scan only inserts its own row, so a pull can be applied around the scans that are still queued.
 const SCAN_MUTATION_NAME = 'counts.scan';
-
-function selectQueuedMutations(
-  database: ReplicaDatabase,
-  storeId: string,
-): SelectQueryBuilder<ReplicaTables, 'outbox', object> {
-  return database
-    .selectFrom('outbox')
-    .where('status', '=', 'queued')
-    .where('storeId', '=', storeId);
-}
 
 export async function hasQueuedMutationExceptScans(
   database: ReplicaDatabase,

@@ -1,6 +1,6 @@
 import { createOwner, signInUser } from '@phone-shop/test/api-users';
 import { createCustomer, getDevice, purchaseDevice, sellDevice } from '@phone-shop/test/factories';
-import { addOwner, addStaff } from '@phone-shop/test/members';
+import { addOwner, addStaff, inviteStaff } from '@phone-shop/test/members';
 import { createTestServer } from '@phone-shop/test/test-server';
 import { expect, it } from 'vitest';
 
@@ -84,6 +84,28 @@ it('leaves the address in no table', async () => {
   await staff.api.account.delete.mutate({ confirmedStoreIds: [] });
 
   expect(await dumpDatabase(server)).not.toContain(staff.email);
+});
+
+it('erases the address from a declined invitation', async () => {
+  const { server, owner } = await createStore();
+  const invitee = await signInUser(server);
+  const { membershipId } = await inviteStaff(owner, invitee.email);
+  await invitee.api.memberships.decline.mutate({ membershipId });
+
+  await invitee.api.account.delete.mutate({ confirmedStoreIds: [] });
+
+  expect(await dumpDatabase(server)).not.toContain(invitee.email);
+});
+
+it("reports the deletion of a store to a pending invitee's phone", async () => {
+  const { server, owner } = await createStore();
+  const invitee = await signInUser(server);
+  await inviteStaff(owner, invitee.email);
+  const { version } = await invitee.api.account.get.query();
+
+  await owner.api.account.delete.mutate({ confirmedStoreIds: [owner.storeId] });
+
+  expect((await invitee.api.account.get.query()).version).toBeGreaterThan(version);
 });
 
 it("revokes the sessions of the user's other phones", async () => {

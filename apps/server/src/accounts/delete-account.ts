@@ -10,6 +10,8 @@ import type { ServerDatabase } from '../database/tables';
 import { endMembership } from '../memberships/change-membership';
 import { listActiveMembers } from '../memberships/membership-records';
 import type { ServerContext } from '../server-context';
+import type { StoreLock } from '../sync/store-lock';
+import { markAccountsChanged } from './account-changes';
 import { lockUserStores, writeUserName } from './update-user';
 
 const ANONYMOUS_NAMES: Record<Language, string> = { en: 'Deleted user', tr: 'Silinmiş kullanıcı' };
@@ -54,6 +56,20 @@ function assertDeletable(outcomes: StoreDeletionOutcome[], confirmedStoreIds: st
   }
 }
 
+/** Also refreshes the accounts of the pending invitees, whose invitations go with the store. */
+async function deleteStore({ transaction, storeId }: StoreLock): Promise<void> {
+  const invitees = await transaction
+    .selectFrom('membership')
+    .innerJoin('user', 'user.email', 'membership.inviteEmail')
+    .select('user.id')
+    .where('storeId', '=', storeId)
+    .where('status', '=', 'invited')
+    .execute();
+  const inviteeIds = invitees.map(({ id }) => id);
+  await markAccountsChanged(transaction, inviteeIds);
+  await transaction.deleteFrom('store').where('id', '=', storeId).execute();
+}
+
 /** Detaches the address, so that signing in with it again creates an unrelated user. */
 async function eraseAddress(
   transaction: ServerDatabase,
@@ -69,7 +85,8 @@ async function eraseAddress(
   await transaction
     .updateTable('membership')
     .set({ inviteEmail: anonymousEmail })
-    .where('userId', '=', userId)
+    .where('inviteEmail', '=', email)
+    .where('status', '=', 'removed')
     .execute();
   await transaction
     .updateTable('invitationMail')
@@ -103,7 +120,7 @@ export function deleteAccount(
     for (const lock of locks) {
       const outcome = outcomes.find(({ storeId }) => storeId === lock.storeId)?.outcome;
       if (outcome === 'deleted') {
-        await transaction.deleteFrom('store').where('id', '=', lock.storeId).execute();
+        await deleteStore(lock);
       } else {
         await endMembership(lock, email);
       }

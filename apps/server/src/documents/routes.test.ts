@@ -199,12 +199,26 @@ describe('storage', () => {
     expect((await downloadFile(server, owner, documentId)).status).toBe(500);
   });
 
-  it('answers a failed write with 503, and accepts the retry', async () => {
+  it('answers a failed write with 503', async () => {
     const { server, owner, documentId } = await createIdDocument();
     vi.spyOn(server.context.fileStorage, 'writeFile').mockRejectedValueOnce(new Error('ENOSPC'));
 
     expect((await uploadFile(server, owner, documentId)).status).toBe(503);
+  });
+
+  it('serves no file after a failed write', async () => {
+    const { server, owner, documentId } = await createIdDocument();
+    vi.spyOn(server.context.fileStorage, 'writeFile').mockRejectedValueOnce(new Error('ENOSPC'));
+    await uploadFile(server, owner, documentId);
+
     expect((await downloadFile(server, owner, documentId)).status).toBe(404);
+  });
+
+  it('accepts the retry of a failed write', async () => {
+    const { server, owner, documentId } = await createIdDocument();
+    vi.spyOn(server.context.fileStorage, 'writeFile').mockRejectedValueOnce(new Error('ENOSPC'));
+    await uploadFile(server, owner, documentId);
+
     expect((await uploadFile(server, owner, documentId)).status).toBe(204);
   });
 

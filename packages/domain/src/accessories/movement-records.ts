@@ -51,7 +51,8 @@ export async function recordMovement(
     })
     .execute();
 
-  const isCostSource = !isOutgoing && movement.unitPriceKurus !== null;
+  // Opening stock is the source even without a price, so that adding one later sets the cost.
+  const isCostSource = movement.kind === 'in' || movement.kind === 'opening_stock';
   await updateRow(context, 'accessory', accessory.id, {
     ...(isCostSource && getSourcedCostColumns({ ...movement, priceEnteredBy })),
     quantity: accessory.quantity + movement.quantityDelta,

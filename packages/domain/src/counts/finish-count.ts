@@ -3,6 +3,7 @@ import type { MutationContext } from '../operations/context';
 import { defineMutation } from '../operations/define-operation';
 import { updateRow } from '../operations/rows';
 import { deriveId } from '../operations/synced-row';
+import { sumAmounts } from '../values/money';
 import { assertNotAlias, countInputSchema, getActiveCountOrThrow } from './count-records';
 import { getCountSummary } from './count-summaries';
 import { buildInStockAtCondition, buildNotCountedCondition } from './stock-conditions';
@@ -55,9 +56,8 @@ export const finishCount = defineMutation({
       status: 'finished',
       finishedAt: context.occurredAt,
       notCountedCount: missingDevices.length,
-      notCountedValueKurus: missingDevices.reduce(
-        (total, device) => total + (device.listPriceKurus ?? 0),
-        0,
+      notCountedValueKurus: sumAmounts(
+        missingDevices.map(({ listPriceKurus }) => listPriceKurus ?? 0),
       ),
     });
 

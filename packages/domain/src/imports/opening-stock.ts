@@ -74,7 +74,7 @@ export function buildOpeningAccessoryRows(
       ...getCreationColumns(context),
       ...getAccessoryTextColumns(name, sku),
       ...getSourcedCostColumns(movement),
-      costSourceId: quantity > 0 && costKurus !== null ? movement.id : null,
+      costSourceId: quantity > 0 ? movement.id : null,
       id: accessoryId,
       quantity,
       salePriceKurus,

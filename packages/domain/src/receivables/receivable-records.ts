@@ -65,7 +65,10 @@ export async function rewriteReceivable(
 ): Promise<void> {
   const receivable = await findReceivable(context, sale.id);
   if (!receivable) {
-    return terms ? insertReceivable(context, sale, terms) : undefined;
+    if (terms) {
+      await insertReceivable(context, sale, terms);
+    }
+    return;
   }
   const amountKurus = terms?.amountKurus ?? 0;
   if (amountKurus < receivable.collectedKurus) {

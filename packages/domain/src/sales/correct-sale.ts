@@ -30,7 +30,9 @@ export async function correctSettlement(
   const { priceKurus, payments, receivable = null, tradeInKurus = 0 } = settlement;
   await assertSaleNotReturned(context, sale.id);
   const tradeIn = await findLinkedTransaction(context, sale.id, 'purchase');
-  if (Boolean(tradeIn) !== tradeInKurus > 0) {
+  const hasTradeIn = tradeIn !== undefined;
+  const hasTradeInValue = tradeInKurus > 0;
+  if (hasTradeIn !== hasTradeInValue) {
     throw new DomainError(
       'INVALID_INPUT',
       `tradeInKurus is required exactly if saleId=${sale.id} has a trade-in`,
@@ -46,9 +48,10 @@ export async function correctSettlement(
   await rewritePayments(context, sale, receipts);
   await rewriteReceivable(context, sale, receivable);
   if (tradeIn) {
+    const isValueChanged = tradeInKurus !== tradeIn.priceKurus;
     await updateRow(context, 'deviceTransaction', tradeIn.id, {
       priceKurus: tradeInKurus,
-      priceEnteredBy: context.membership.userId,
+      priceEnteredBy: isValueChanged ? context.membership.userId : tradeIn.priceEnteredBy,
       paymentMethod: payouts[0]?.paymentMethod ?? null,
     });
     await rewritePayments(context, tradeIn, payouts);

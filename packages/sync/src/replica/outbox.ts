@@ -4,8 +4,8 @@ import {
   type ErrorCode,
   type MutationOutcome,
 } from '@phone-shop/domain';
-import { sql, type Selectable } from 'kysely';
-import type { OutboxRow, ReplicaDatabase } from './tables';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { OutboxRow, ReplicaDatabase, ReplicaTables } from './tables';
 
 export type OutboxEntry = Selectable<OutboxRow>;
 
@@ -15,36 +15,45 @@ const RETENTION_MS = 30 * 24 * 60 * 60_000;
 // A UTF-16 code unit is at most three UTF-8 bytes, which leaves a quarter for the envelope.
 const MAX_BATCH_INPUT_LENGTH = MAX_REQUEST_BODY_BYTES / 4;
 
+export function selectQueuedMutations(
+  database: ReplicaDatabase,
+  storeId: string,
+): SelectQueryBuilder<ReplicaTables, 'outbox', object> {
+  return database
+    .selectFrom('outbox')
+    .where('status', '=', 'queued')
+    .where('storeId', '=', storeId);
+}
+
 /** Returns the oldest queued mutations that fit in one push request. */
 export async function getNextBatch(
   database: ReplicaDatabase,
   storeId: string,
 ): Promise<OutboxEntry[]> {
-  const entries = await database
-    .selectFrom('outbox')
+  const entries = await selectQueuedMutations(database, storeId)
     .selectAll()
-    .where('status', '=', 'queued')
-    .where('storeId', '=', storeId)
     .orderBy('sequenceNumber')
     .limit(MAX_PUSH_MUTATION_COUNT)
     .execute();
 
+  const batch: OutboxEntry[] = [];
   let inputLength = 0;
-  return entries.filter((entry, index) => {
+  for (const entry of entries) {
     inputLength += entry.inputJson.length;
-    return index === 0 || inputLength <= MAX_BATCH_INPUT_LENGTH;
-  });
+    if (batch.length > 0 && inputLength > MAX_BATCH_INPUT_LENGTH) {
+      break;
+    }
+    batch.push(entry);
+  }
+  return batch;
 }
 
 export async function hasQueuedMutation(
   database: ReplicaDatabase,
   storeId: string,
 ): Promise<boolean> {
-  const entry = await database
-    .selectFrom('outbox')
+  const entry = await selectQueuedMutations(database, storeId)
     .select('id')
-    .where('status', '=', 'queued')
-    .where('storeId', '=', storeId)
     .limit(1)
     .executeTakeFirst();
   return entry !== undefined;
