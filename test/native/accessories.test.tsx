@@ -59,3 +59,16 @@ it('returns the units of a deleted sale to the stock', async () => {
 
   expect(await screen.findByLabelText('In stock: 10')).toBeVisible();
 });
+
+it('adds a cost to opening stock that has none', async () => {
+  const owner = await createOwner(server);
+  const accessoryId = await createAccessory(owner, { costPriceKurus: null });
+  const { items } = await owner.runQuery('accessoryMovements.list', { accessoryId });
+  renderApp(createPhone(owner), `/accessories/movements/${items[0].id}`);
+  await pressControl('Correct');
+
+  await fillField('Unit cost', '90');
+  await pressControl('Save changes');
+
+  expect(await screen.findByText('₺90')).toBeVisible();
+});

@@ -6,7 +6,7 @@ export async function captureCash({ owner, openPhone }: SceneContext) {
     owner,
     '/cash',
   );
-  await captureScreen('cash', t('cash.net'));
+  await captureScreen('cash', t('cash.methods.transfer'));
   await setConnected(false);
   await pressControl(t('cash.newEntry'));
   await pressControl(t('cash.categories.repair'), 'radio');

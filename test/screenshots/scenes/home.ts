@@ -2,13 +2,21 @@ import { createOwner } from '../../support/api-users';
 import type { SceneContext } from '../scene';
 
 export async function captureHome({ owner, openPhone }: SceneContext) {
-  const { t, captureScreen, pressControl, pressRow } = await openPhone(owner);
+  const { t, page, captureScreen, pressControl, pressRow } = await openPhone(owner);
+
+  // The previous period's totals stay on screen until the next ones have loaded.
+  async function selectPeriod(kind: 'day' | 'week' | 'custom') {
+    const previousLabel = await page.getByText(t('home.netCash')).innerText();
+    await pressControl(t(`common.periods.${kind}`), 'radio');
+    await page.getByText(previousLabel, { exact: true }).waitFor({ state: 'hidden' });
+  }
+
   await captureScreen('home-month', t('home.recentCash'));
-  await pressControl(t('common.periods.week'), 'radio');
+  await selectPeriod('week');
   await captureScreen('home-week', t('home.netCash'));
-  await pressControl(t('common.periods.day'), 'radio');
+  await selectPeriod('day');
   await captureScreen('home-today', t('home.netCash'));
-  await pressControl(t('common.periods.custom'), 'radio');
+  await selectPeriod('custom');
   await captureScreen('home-custom', t('common.firstDay'));
   await pressRow(t('common.firstDay'));
   await captureScreen('home-date-picker', t('common.firstDay'));

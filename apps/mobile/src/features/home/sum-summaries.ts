@@ -1,17 +1,9 @@
-import type { CashTotals, QueryOutput } from '@phone-shop/domain';
+import { sumCashTotals, type QueryOutput } from '@phone-shop/domain';
 
 export type DashboardSummary = QueryOutput<'dashboard.summary'>;
 
 function sumField<Field extends string>(records: Record<Field, number>[], field: Field): number {
   return records.reduce((sum, record) => sum + record[field], 0);
-}
-
-function sumCashTotals(totals: CashTotals[]): CashTotals {
-  return {
-    incomeKurus: sumField(totals, 'incomeKurus'),
-    expenseKurus: sumField(totals, 'expenseKurus'),
-    netKurus: sumField(totals, 'netKurus'),
-  };
 }
 
 /** Sums the summaries of several stores for one period. */

@@ -1,22 +1,31 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRunMutation } from '../../../data';
+import { useHasPermission, useRunMutation } from '../../../data';
 import { PermissionBoundary } from '../../../feedback';
 import { getChangedFields, useCloseSavedForm } from '../../../forms';
 import { Screen } from '../../../ui';
 import { MovementBoundary, type MovementProps } from './movement-boundary';
-import { MovementForm, type MovementFields } from './movement-form';
+import { MovementForm, type MovementFields, type PriceField } from './movement-form';
 
 function EditMovementForm({ movement, accessory }: MovementProps): ReactNode {
   const { t } = useTranslation();
   const runMutation = useRunMutation();
   const closeSavedForm = useCloseSavedForm();
+  const canViewFinance = useHasPermission('viewFinance');
   const [initialFields] = useState<MovementFields>({
     quantity: Math.abs(movement.quantityDelta),
     unitPriceKurus: movement.unitPriceKurus ?? undefined,
     paymentMethod: movement.paymentMethod ?? undefined,
     note: movement.note,
   });
+
+  function getPriceField(): PriceField {
+    if (initialFields.unitPriceKurus !== undefined) {
+      return 'required';
+    }
+    // Without `viewFinance`, a missing price may be a redacted one.
+    return movement.kind === 'opening_stock' && canViewFinance ? 'optional' : 'hidden';
+  }
 
   async function updateMovement(fields: MovementFields): Promise<void> {
     const changes = getChangedFields(initialFields, fields);
@@ -29,7 +38,7 @@ function EditMovementForm({ movement, accessory }: MovementProps): ReactNode {
       accessory={accessory}
       kind={movement.kind}
       initialFields={initialFields}
-      hasPriceField={initialFields.unitPriceKurus !== undefined}
+      priceField={getPriceField()}
       getSubmitLabel={() => t('common.saveChanges')}
       onSave={updateMovement}
     />

@@ -38,6 +38,8 @@ export interface MovementFields {
   note: string | null;
 }
 
+export type PriceField = 'required' | 'optional' | 'hidden';
+
 interface FormValues {
   quantity: string;
   unitPrice: string;
@@ -64,7 +66,7 @@ interface MovementFormProps {
   accessory: Accessory;
   kind: AccessoryMovementKind;
   initialFields: MovementFields;
-  hasPriceField: boolean;
+  priceField: PriceField;
   /** `total` is the formatted quantity times the unit price, or null if there is none. */
   getSubmitLabel: (total: string | null) => string;
   onSave: (fields: MovementFields) => Promise<void>;
@@ -74,7 +76,7 @@ export function MovementForm({
   accessory,
   kind,
   initialFields,
-  hasPriceField,
+  priceField,
   getSubmitLabel,
   onSave,
 }: MovementFormProps): ReactNode {
@@ -87,7 +89,7 @@ export function MovementForm({
       ? object({ note: reasonFieldSchema })
       : object({
           quantity: quantityFieldSchema,
-          unitPrice: hasPriceField ? requiredMoneyFieldSchema : moneyFieldSchema,
+          unitPrice: priceField === 'required' ? requiredMoneyFieldSchema : moneyFieldSchema,
           note: noteFieldSchema,
         }),
     defaultValues: {
@@ -126,7 +128,7 @@ export function MovementForm({
           variant="display"
         />
       )}
-      {hasPriceField && (
+      {priceField !== 'hidden' && (
         <FormMoneyField
           control={control}
           name="unitPrice"

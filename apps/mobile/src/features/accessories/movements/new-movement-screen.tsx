@@ -52,7 +52,7 @@ export function NewMovementScreen(): ReactNode {
             accessory={accessory}
             kind={kind}
             initialFields={getInitialFields(accessory, kind)}
-            hasPriceField={kind !== 'gift'}
+            priceField={kind === 'gift' ? 'hidden' : 'required'}
             getSubmitLabel={getSubmitLabel}
             onSave={recordMovement}
           />

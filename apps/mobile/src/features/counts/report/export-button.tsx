@@ -1,4 +1,4 @@
-import { getBusinessDate, type CountReport } from '@phone-shop/domain';
+import { getBusinessDate, XLSX_MIME_TYPE, type CountReport } from '@phone-shop/domain';
 import { useMutation } from '@tanstack/react-query';
 import FileSpreadsheetIcon from 'lucide-react-native/icons/file-spreadsheet';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
@@ -14,7 +14,7 @@ import { createReportSpreadsheet } from './report-spreadsheet';
 
 const MIME_TYPES = {
   pdf: 'application/pdf',
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  xlsx: XLSX_MIME_TYPE,
 };
 
 type FileFormat = keyof typeof MIME_TYPES;
