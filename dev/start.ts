@@ -7,7 +7,7 @@ const PREVIEW_PORT = 8082;
 const expoEnvironment = { EXPO_PUBLIC_API_PORT: process.env.PORT ?? '3000' };
 
 console.log(`
-  Preview    http://localhost:${PREVIEW_PORT}
+  Preview    http://localhost:${PREVIEW_PORT} (the first load takes about a minute)
   Metro      http://${getLocalNetworkAddress()}:${METRO_PORT} (enter this URL in a development build)
 `);
 

@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { addDownloads } from './browser-sharing';
 import { createBrowserWebViewServices } from './browser-web-view';
+import { showControlPanel } from './control-panel';
 
 const defaultApiUrl = `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? '3000'}`;
 
@@ -24,6 +25,7 @@ const services = {
 
 // The browser console and the browser tests control the fakes through this global.
 Object.assign(globalThis, { fakeServices: services });
+showControlPanel(services);
 
 function PreviewApp(): ReactNode {
   return (

@@ -2,8 +2,17 @@ import { closeOnSignal, runProcess } from '@phone-shop/server';
 import { DEMO_OWNER, DEMO_STAFF } from '../demo/members';
 import { seedDemoData } from '../demo/seed-demo-data';
 import { getLocalNetworkAddress } from '../local-network-address';
-import { createDevServer } from './create-dev-server';
+import { createDevServer, type DevServer } from './create-dev-server';
 import { getDatabaseUrl } from './database';
+
+/** The seed sends e-mail and SMS codes, which would be mistaken for the sign-in code in the log. */
+async function seedWithoutMessageLogs(server: DevServer): Promise<void> {
+  const { logger, config } = server.context;
+  console.log('Preparing the demo data. Sign-in works once the API address appears.');
+  logger.level = 'warn';
+  await seedDemoData(server);
+  logger.level = config.logLevel;
+}
 
 await runProcess(async () => {
   const port = process.env.PORT ?? '3000';
@@ -13,7 +22,7 @@ await runProcess(async () => {
     ...process.env,
     DATABASE_URL: getDatabaseUrl(),
   });
-  await seedDemoData(server);
+  await seedWithoutMessageLogs(server);
   closeOnSignal(server.app);
   await server.app.listen({ host: server.context.config.host, port: server.context.config.port });
 

@@ -30,9 +30,38 @@
           border-radius: 24px;
         }
       }
+      #control-panel {
+        width: 220px;
+        margin: 24px;
+        padding: 4px 16px;
+        border: 0;
+        border-radius: 16px;
+        font: 14px/1.6 system-ui;
+      }
+      #control-panel label {
+        display: block;
+        margin: 12px 0;
+      }
+      #file-input {
+        width: 100%;
+      }
+      @media (max-width: 960px) {
+        #control-panel {
+          display: none;
+        }
+      }
     </style>
   </head>
   <body>
     <div id="root"></div>
+    <aside id="control-panel" popover="manual">
+      <label
+        ><input id="connection-input" type="checkbox" autocomplete="off" checked /> Network
+        connection</label
+      >
+      <label
+        >The file picker returns <input id="file-input" type="file" autocomplete="off"
+      /></label>
+    </aside>
   </body>
 </html>
