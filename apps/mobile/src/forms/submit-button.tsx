@@ -15,11 +15,11 @@ export function SubmitButton<Values extends FieldValues>({
   form,
   ...buttonProps
 }: SubmitButtonProps<Values>): ReactNode {
-  const { errors } = useFormState({ control: form.control });
+  const { errors, isSubmitting } = useFormState({ control: form.control });
   return (
     <>
       <FieldMessage message={errors.root?.message} />
-      <Button onPress={form.submitForm} {...buttonProps} />
+      <Button isLoading={isSubmitting} onPress={form.submitForm} {...buttonProps} />
     </>
   );
 }

@@ -20,6 +20,8 @@ export interface ButtonProps {
   variant?: keyof typeof VARIANT_COLORS;
   icon?: IconComponent;
   isDisabled?: boolean;
+  /** Shows the spinner for an action that started without a press, such as a return key. */
+  isLoading?: boolean;
   /** Shares the width of a `Row` equally with its siblings. */
   isFlexible?: boolean;
 }
@@ -30,10 +32,12 @@ export function Button({
   variant = 'primary',
   icon,
   isDisabled,
+  isLoading = false,
   isFlexible,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
-  const [isBusy, setIsBusy] = useState(false);
+  const [isPressPending, setIsPressPending] = useState(false);
+  const isBusy = isPressPending || isLoading;
   // A second tap can arrive before the render that applies `isBusy`.
   const isRunning = useRef(false);
 
@@ -41,10 +45,10 @@ export function Button({
     const result = isRunning.current ? null : onPress();
     if (result instanceof Promise) {
       isRunning.current = true;
-      setIsBusy(true);
+      setIsPressPending(true);
       await result.finally(() => {
         isRunning.current = false;
-        setIsBusy(false);
+        setIsPressPending(false);
       });
     }
   }

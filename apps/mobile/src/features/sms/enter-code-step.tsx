@@ -67,6 +67,7 @@ export function EnterCodeStep({
               isFlexible
               label={t('sms.verify')}
               isDisabled={isOffline}
+              isLoading={form.formState.isSubmitting}
               onPress={form.submitForm}
             />
           </Row>
