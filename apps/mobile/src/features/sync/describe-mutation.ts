@@ -1,6 +1,7 @@
 import { idSchema, nameSchema, noteSchema, priceSchema } from '@phone-shop/domain';
 import { t } from 'i18next';
 import { number, object, type InferType } from 'yup';
+import { parseMutationInput, type UnsavedMutation } from './use-unsaved-mutations';
 
 const OPERATION_TITLE_KEYS = [
   ['devices.purchase', 'purchase'],
@@ -19,6 +20,13 @@ const OPERATION_TITLE_KEYS = [
 export function getOperationTitle(operationName: string): string {
   const [, key] = OPERATION_TITLE_KEYS.find(([prefix]) => operationName.startsWith(prefix)) ?? [];
   return t(`sync.operations.${key ?? 'other'}`);
+}
+
+export function getReasonText(mutation: UnsavedMutation): string {
+  const transactionId = parseMutationInput(mutation, 'documents.attach')?.transactionId;
+  return transactionId && mutation.errorCode === 'NOT_FOUND'
+    ? t('sync.transactionMissing')
+    : t(`errors.${mutation.errorCode}`);
 }
 
 const detailsSchema = object({

@@ -1,5 +1,6 @@
 import { getDeviceName, isMutationName } from '@phone-shop/domain';
 import { router } from 'expo-router';
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,8 @@ import { useConnection, useLocalQuery, useRunMutation } from '../../data';
 import { useRunAction } from '../../feedback';
 import { joinDetails, useFormat } from '../../i18n';
 import { Button, Card, Column, Notice, Row, Text, type ButtonProps } from '../../ui';
-import { getOperationTitle, parseMutationDetails } from './describe-mutation';
+import { getOperationTitle, getReasonText, parseMutationDetails } from './describe-mutation';
+import { useResubmittedRoute } from './use-resubmitted-route';
 import { parseMutationInput, type UnsavedMutation } from './use-unsaved-mutations';
 
 const EDIT_ROUTES: Record<string, string | undefined> = {
@@ -69,16 +71,76 @@ function useDismiss(mutation: UnsavedMutation): () => Promise<void> {
     );
 }
 
-export function UnsavedMutationCard({ mutation }: { mutation: UnsavedMutation }): ReactNode {
+function UnresolvedFooter({
+  mutation,
+  deviceId,
+}: {
+  mutation: UnsavedMutation;
+  deviceId?: string;
+}): ReactNode {
   const { t } = useTranslation();
+  const resolveAction = useResolveAction(mutation);
+  const dismissMutation = useDismiss(mutation);
+  return (
+    <>
+      <Notice
+        tone="danger"
+        icon={TriangleAlertIcon}
+        message={getReasonText(mutation)}
+        onPress={deviceId ? () => router.navigate(`/devices/${deviceId}`) : undefined}
+      />
+      <Row gap="sm" align="stretch">
+        <Button
+          isFlexible
+          variant="secondary"
+          label={t('sync.dismiss')}
+          onPress={dismissMutation}
+        />
+        {resolveAction && <Button isFlexible {...resolveAction} />}
+      </Row>
+    </>
+  );
+}
+
+function ResubmittedFooter({
+  mutation,
+  route,
+}: {
+  mutation: UnsavedMutation;
+  route: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const runMutation = useRunMutation();
+  const runAction = useRunAction();
+  return (
+    <>
+      <Notice
+        tone="success"
+        icon={CircleCheckIcon}
+        message={t('sync.resubmitted')}
+        onPress={() => router.navigate(route)}
+      />
+      <Button
+        variant="secondary"
+        label={t('sync.dismissResubmitted')}
+        onPress={() =>
+          runAction(() =>
+            runMutation('rejectedMutations.dismiss', { rejectedMutationId: mutation.id }),
+          )
+        }
+      />
+    </>
+  );
+}
+
+export function UnsavedMutationCard({ mutation }: { mutation: UnsavedMutation }): ReactNode {
   const { formatMoney, formatDateTime } = useFormat();
   const { deviceId, customerId, accessoryId, quantity, unitPriceKurus, ...details } =
     parseMutationDetails(mutation.inputJson);
   const device = useLocalQuery('devices.get', deviceId ? { deviceId } : null).data;
   const customer = useLocalQuery('customers.get', customerId ? { customerId } : null).data;
   const accessory = useLocalQuery('accessories.get', accessoryId ? { accessoryId } : null).data;
-  const resolveAction = useResolveAction(mutation);
-  const dismissMutation = useDismiss(mutation);
+  const resubmittedRoute = useResubmittedRoute(mutation);
   const lineKurus = quantity && unitPriceKurus ? quantity * unitPriceKurus : undefined;
   const amountKurus = details.priceKurus ?? details.amountKurus ?? lineKurus;
   const subject = joinDetails(
@@ -100,21 +162,11 @@ export function UnsavedMutationCard({ mutation }: { mutation: UnsavedMutation })
           {joinDetails(mutation.memberName, formatDateTime(mutation.createdAt))}
         </Text>
       </Column>
-      <Notice
-        tone="danger"
-        icon={TriangleAlertIcon}
-        message={t(`errors.${mutation.errorCode}`)}
-        onPress={device && (() => router.navigate(`/devices/${device.id}`))}
-      />
-      <Row gap="sm" align="stretch">
-        <Button
-          isFlexible
-          variant="secondary"
-          label={t('sync.dismiss')}
-          onPress={dismissMutation}
-        />
-        {resolveAction && <Button isFlexible {...resolveAction} />}
-      </Row>
+      {resubmittedRoute ? (
+        <ResubmittedFooter mutation={mutation} route={resubmittedRoute} />
+      ) : (
+        <UnresolvedFooter mutation={mutation} deviceId={device?.id} />
+      )}
     </Card>
   );
 }
