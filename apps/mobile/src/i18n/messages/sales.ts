@@ -92,7 +92,7 @@ export const sales = defineMessages({
     returnSaved: 'Cihaz stoğa döndü',
     returnedSale: 'İade edilen satışı aç',
     returnedNotice: 'Bu satış iade alındı.',
-    sellWithBalance: 'Sat · Ödenecek {{amount}}',
+    sellWithBalance: 'Sat · Alınacak {{amount}}',
     sellAndPay: 'Sat · Müşteriye {{amount}}',
   },
 });
