@@ -5,9 +5,9 @@ import { addMember } from '../../dev/demo/add-member';
 import { createOwner, createStoreFor, signInUser } from '../support/api-users';
 import { addCashEntry } from '../support/factories';
 import { addOwner, addStaff, inviteStaff } from '../support/members';
+import { buildPushInput } from '../support/push-input';
 import { AUTHENTICATED_CASES, ENDPOINT_CASES, RESTRICTED_CASES, STORE_CASES } from './cases';
 import { callEndpoint } from './support/call-endpoint';
-import { buildPushInput } from './support/push-input';
 import { createUser, createValidCall, setUpSharedServer } from './support/shared-server';
 
 // HEAD shares the handler of GET, and the dev server adds OPTIONS and `/dev`.

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { createOwner } from '../support/api-users';
 import { addCashEntry, createCustomer } from '../support/factories';
+import { buildPushInput } from '../support/push-input';
 import { createTestServer } from '../support/test-server';
 import { callEndpoint } from './support/call-endpoint';
-import { buildPushInput } from './support/push-input';
 import { setUpSharedServer } from './support/shared-server';
 
 const NESTED_JSON = '['.repeat(100_000) + ']'.repeat(100_000);

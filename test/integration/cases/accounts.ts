@@ -3,7 +3,7 @@ import type { ApiMember } from '../../../dev/demo/store-client';
 import { createEmail, createOwner, readLatestCode } from '../../support/api-users';
 import { purchaseDevice } from '../../support/factories';
 import { addStaff, inviteStaff } from '../../support/members';
-import { buildPushInput } from '../support/push-input';
+import { buildPushInput } from '../../support/push-input';
 import { defineCase, type CaseContext } from './endpoint-case';
 
 const STORE_FIELDS = { name: 'Çarşı', phone: '0500 000 00 02', city: 'İzmir', taxNumber: '1' };

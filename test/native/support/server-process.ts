@@ -3,7 +3,7 @@ import { startServer } from '../../support/start-server';
 
 const databaseName = createDatabasePrefix();
 const server = await startServer(getTestDatabaseUrl(databaseName), {
-  environment: { LOG_LEVEL: 'error' },
+  environment: { LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent' },
 });
 process.send?.(server.apiUrl);
 

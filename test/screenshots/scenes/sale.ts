@@ -2,6 +2,7 @@ import { createAccessory } from '../../support/accessory-factories';
 import { createOwner, createStoreFor } from '../../support/api-users';
 import { collectPayment, sellOnCredit } from '../../support/deal-factories';
 import { createCustomer, createImei, purchaseDevice, sellDevice } from '../../support/factories';
+import { createRejectedSale } from '../../support/rejected-sale';
 import { LONG_PERSON_NAME, LONG_PRODUCT_NAME } from '../extreme-values';
 import type { SceneContext } from '../scene';
 
@@ -109,6 +110,13 @@ export async function captureConflict(context: SceneContext) {
   await waitForText(t('sync.dismissTitle'));
   await pressControl(t('sync.dismiss'));
   await captureScreen('needs-attention-empty', t('sync.attentionEmptyTitle'));
+}
+
+export async function captureResubmittedSale({ server, openPhone }: SceneContext) {
+  const { owner, staff, saleId } = await createRejectedSale(server);
+  await sellDevice(staff, await purchaseDevice(owner), { saleId });
+  const { t, captureScreen } = await openPhone(owner, '/needs-attention');
+  await captureScreen('needs-attention-resubmitted', t('sync.resubmitted'));
 }
 
 export async function captureStockActions(context: SceneContext) {

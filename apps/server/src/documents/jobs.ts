@@ -4,7 +4,7 @@ import { deleteDocumentFiles } from './document-files';
 
 /** The triggers on the `document` table add this job by its name. */
 export const deleteDocumentFilesJob: Job<DocumentKey> = {
-  name: 'delete_document_files',
+  name: 'deleteDocumentFiles',
   runJob: deleteDocumentFiles,
 };
 

@@ -36,7 +36,7 @@ export const documentsSql = `
   create function "enqueueDocumentFileDeletion"() returns trigger language plpgsql as $$
   begin
     perform graphile_worker.add_job(
-      'delete_document_files', json_build_object('storeId', old."storeId", 'documentId', old.id)
+      'deleteDocumentFiles', json_build_object('storeId', old."storeId", 'documentId', old.id)
     );
     return null;
   end $$;

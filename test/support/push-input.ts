@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ApiMember } from '../../../dev/demo/store-client';
+import type { ApiMember } from '../../dev/demo/store-client';
 
 /** Returns the input of a `sync.push` with one mutation. */
 export async function buildPushInput({ api, storeId }: ApiMember, name: string, input: object) {
