@@ -9,10 +9,18 @@ export function useResubmittedRoute(mutation: UnsavedMutation): string | null {
   const transactionId =
     parseMutationInput(mutation, 'devices.sell')?.saleId ??
     parseMutationInput(mutation, 'devices.purchase')?.purchaseId;
-  const movementId = parseMutationInput(mutation, 'cash.add')?.movementId;
+  const movementId =
+    parseMutationInput(mutation, 'cash.add')?.movementId ??
+    parseMutationInput(mutation, 'devices.addRepair')?.movementId ??
+    parseMutationInput(mutation, 'payments.add')?.paymentId;
+  const accessoryMovementId = parseMutationInput(mutation, 'accessories.move')?.movementId;
   const documentId = parseMutationInput(mutation, 'documents.attach')?.documentId;
   const transaction = useLocalQuery('transactions.get', transactionId ? { transactionId } : null);
   const movement = useLocalQuery('cash.get', movementId ? { movementId } : null);
+  const accessoryMovement = useLocalQuery(
+    'accessoryMovements.get',
+    accessoryMovementId ? { movementId: accessoryMovementId } : null,
+  );
   const document = useLocalQuery('documents.get', documentId ? { documentId } : null);
 
   // The replica can still hold the local rows of a failed mutation.
@@ -24,6 +32,9 @@ export function useResubmittedRoute(mutation: UnsavedMutation): string | null {
   }
   if (movement.isSuccess) {
     return `/cash/${movementId}`;
+  }
+  if (accessoryMovement.isSuccess) {
+    return `/accessories/movements/${accessoryMovementId}`;
   }
   return document.isSuccess ? `/documents/${documentId}` : null;
 }
