@@ -45,7 +45,6 @@ export function FormQuantityField<Values extends FieldValues>({
       selectTextOnFocus
       trailing={
         <QuantityStepper
-          isValueHidden
           minimum={minimum}
           value={parseQuantity(value) ?? 0}
           onChange={(quantity) => onChange(String(quantity))}

@@ -4,18 +4,7 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ValueBinding } from '../../forms';
-import { useFormat } from '../../i18n';
-import {
-  createStyles,
-  Icon,
-  radii,
-  Row,
-  sizes,
-  spacing,
-  Text,
-  Touchable,
-  type IconComponent,
-} from '../../ui';
+import { createStyles, Icon, radii, Row, sizes, Touchable, type IconComponent } from '../../ui';
 
 interface StepButtonProps {
   icon: IconComponent;
@@ -39,22 +28,11 @@ function StepButton({ icon, label, isDisabled, onPress }: StepButtonProps): Reac
 }
 
 interface QuantityStepperProps extends ValueBinding<number> {
-  minimum?: number;
-  maximum?: number;
-  /** For a stepper beside a text input that already shows the value. */
-  isValueHidden?: boolean;
+  minimum: number;
 }
 
-export function QuantityStepper({
-  value,
-  onChange,
-  minimum = 1,
-  maximum = MAX_ACCESSORY_QUANTITY,
-  isValueHidden,
-}: QuantityStepperProps): ReactNode {
+export function QuantityStepper({ value, onChange, minimum }: QuantityStepperProps): ReactNode {
   const { t } = useTranslation();
-  const { formatCount } = useFormat();
-  const styles = useStyles();
   return (
     <Row gap="sm">
       <StepButton
@@ -63,15 +41,10 @@ export function QuantityStepper({
         isDisabled={value <= minimum}
         onPress={() => onChange(value - 1)}
       />
-      {!isValueHidden && (
-        <Text aria-live="polite" variant="headline" align="center" isTabular style={styles.value}>
-          {formatCount(value)}
-        </Text>
-      )}
       <StepButton
         icon={PlusIcon}
         label={t('accessories.increase')}
-        isDisabled={value >= maximum}
+        isDisabled={value >= MAX_ACCESSORY_QUANTITY}
         onPress={() => onChange(value + 1)}
       />
     </Row>
@@ -88,5 +61,4 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.accentSubtle,
   },
   disabledButton: { backgroundColor: colors.fill },
-  value: { minWidth: spacing.xl },
 }));
