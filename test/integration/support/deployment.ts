@@ -111,13 +111,13 @@ async function createDeployment() {
     return runNode([mainPath, ...mainArguments], { ...environment, ...overrides });
   }
 
-  async function close() {
+  async function stopDeployment() {
     children.forEach((child) => child.kill('SIGKILL'));
     await smtpServer.close();
     await rm(directory, { recursive: true, force: true });
   }
 
-  return { startProcess, runMain, listMails, requestCode, createOwner, close };
+  return { startProcess, runMain, listMails, requestCode, createOwner, stopDeployment };
 }
 
 type Deployment = Awaited<ReturnType<typeof createDeployment>>;
@@ -128,7 +128,7 @@ export function setUpDeployment(): Deployment {
   const deployment = {} as Deployment;
   beforeAll(async () => {
     Object.assign(deployment, await createDeployment());
-    return deployment.close;
+    return deployment.stopDeployment;
   });
   return deployment;
 }
