@@ -2,12 +2,11 @@ import {
   formatMoney,
   formatStorage,
   getDeviceName,
+  getIdentifierSuffix,
   type DeviceCondition,
   type DeviceRow,
   type PlainDate,
 } from '@phone-shop/domain';
-
-const IDENTIFIER_SUFFIX_LENGTH = 5;
 
 const CONDITION_NAMES: Record<DeviceCondition, string> = {
   new: 'Sıfır',
@@ -48,7 +47,7 @@ export function createLabelContent(
   const { storageGb, listPriceKurus } = device;
   const conditionName = CONDITION_NAMES[device.condition];
   const dateText = printDate.split('-').reverse().join('.');
-  const identifierSuffix = (device.imei ?? device.serial ?? '').slice(-IDENTIFIER_SUFFIX_LENGTH);
+  const identifierSuffix = getIdentifierSuffix(device);
   return {
     qrText: getDeviceUrl(publicUrl, device.labelCode),
     title: getDeviceName(device).normalize('NFC'),

@@ -3,13 +3,12 @@ import {
   formatColour,
   formatStorage,
   getBusinessDate,
+  getIdentifierSuffix,
   type DeviceRow,
   type PlainDate,
 } from '@phone-shop/domain';
 import { t } from 'i18next';
 import { getLanguage, joinDetails } from '../../i18n';
-
-const IDENTIFIER_SUFFIX_LENGTH = 5;
 
 /** Returns a row's subtitle, such as "128 GB · …48213". */
 export function formatDeviceSubtitle({
@@ -19,7 +18,7 @@ export function formatDeviceSubtitle({
 }: Pick<DeviceRow, 'storageGb' | 'imei' | 'serial'>): string {
   return joinDetails(
     storageGb !== null && formatStorage(storageGb),
-    `…${(imei ?? serial ?? '').slice(-IDENTIFIER_SUFFIX_LENGTH)}`,
+    `…${getIdentifierSuffix({ imei, serial })}`,
   );
 }
 

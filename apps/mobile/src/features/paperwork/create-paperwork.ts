@@ -1,5 +1,6 @@
 import {
   getBusinessDate,
+  getIdentifierSuffix,
   type AccountStore,
   type DeviceRow,
   type HistoryEntry,
@@ -13,8 +14,6 @@ import { renderDeviceHistory, type ReportEntry } from '../../pdf-templates/devic
 import type { Customer, PaperworkContext } from '../../pdf-templates/paperwork-blocks';
 import { renderPurchaseAgreement } from '../../pdf-templates/purchase-agreement';
 import { renderSaleSummary } from '../../pdf-templates/sale-summary';
-
-const IDENTIFIER_SUFFIX_LENGTH = 5;
 
 export interface PaperworkRequest {
   kind: 'purchaseAgreement' | 'tradeInAgreement' | 'saleSummary' | 'deviceHistory';
@@ -99,6 +98,6 @@ export async function createPaperwork(
 ): Promise<{ markup: string; fileName: string }> {
   const { markup, device, datedAt } = await PAPERWORK_FACTORIES[kind](source, recordId);
   const prefix = t(`paperwork.fileNames.${kind}`);
-  const identifierSuffix = (device.imei ?? device.serial ?? '').slice(-IDENTIFIER_SUFFIX_LENGTH);
+  const identifierSuffix = getIdentifierSuffix(device);
   return { markup, fileName: `${prefix}-${getBusinessDate(datedAt)}-${identifierSuffix}.pdf` };
 }
