@@ -68,6 +68,45 @@ it('erases the earlier values from the audit entries', async () => {
   });
 });
 
+it("erases the notes of the customer's transactions and no others", async () => {
+  const { store, customerId, eraseCustomer } = await createStoreWithCustomer();
+  const device = await purchaseDevice(store, { customerId, note: 'Elif Hanım getirdi' });
+  await sellDevice(store, device, { note: 'Kutusuz' });
+
+  await eraseCustomer();
+
+  expect(await getDevice(store, device)).toMatchObject({
+    history: [
+      { kind: 'sale', note: 'Kutusuz' },
+      { kind: 'purchase', note: null },
+    ],
+  });
+});
+
+it("erases only the note from a transaction's audit entry", async () => {
+  const { store, customerId, eraseCustomer } = await createStoreWithCustomer();
+  const { purchaseId } = await purchaseDevice(store, { customerId, note: 'Elif Hanım' });
+  await store.runMutation(
+    'transactions.update',
+    { transactionId: purchaseId, changes: { priceKurus: 1_100_000, note: 'Elif Hanım getirdi' } },
+    '2026-01-05T10:00:00.000Z',
+  );
+
+  await eraseCustomer();
+
+  expect(await store.runQuery('auditEntries.list', {})).toMatchObject({
+    items: [
+      { recordType: 'customer' },
+      {
+        changes: [
+          { field: 'priceKurus', previousValue: 1_200_000, newValue: 1_100_000 },
+          { field: 'note', previousValue: '•••', newValue: '•••' },
+        ],
+      },
+    ],
+  });
+});
+
 it('ignores an edit that arrives after the erasure', async () => {
   const { store, customerId, eraseCustomer } = await createStoreWithCustomer();
   await eraseCustomer();

@@ -1,10 +1,14 @@
 import { createOwner } from '@phone-shop/test/api-users';
-import { createUploadedDocument, downloadFile } from '@phone-shop/test/documents-factories';
-import { createCustomer } from '@phone-shop/test/factories';
+import {
+  attachDocument,
+  createUploadedDocument,
+  downloadFile,
+} from '@phone-shop/test/documents-factories';
+import { createCustomer, purchaseDevice, sellDevice } from '@phone-shop/test/factories';
 import { addStaff } from '@phone-shop/test/members';
 import { createTestPhone } from '@phone-shop/test/test-phone';
 import { createTestServer } from '@phone-shop/test/test-server';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 it("erases the input of a rejected edit, on its author's phone too", async () => {
   const server = await createTestServer();
@@ -49,6 +53,67 @@ it('stores no personal data of an edit that is rejected after the erasure', asyn
       .where('storeId', '=', owner.storeId)
       .execute(),
   ).toEqual([{ inputJson: `{"customerId":"${customerId}"}` }]);
+});
+
+describe('a rejected sale to the customer', () => {
+  async function queueConflictingSale() {
+    const owner = await createOwner(await createTestServer());
+    const customerId = await createCustomer(owner);
+    const device = await purchaseDevice(owner);
+    const phone = await createTestPhone(owner);
+    await sellDevice(owner, device);
+    await sellDevice(phone, device, { customerId, note: 'Elif Hanım' });
+    return {
+      phone,
+      eraseCustomer: () => owner.runMutation('customers.erase', { customerId }),
+      async getRejectedInput() {
+        const [{ inputJson }] = await owner.runQuery('rejectedMutations.list', {});
+        return JSON.parse(inputJson);
+      },
+    };
+  }
+
+  it('loses its note at the erasure', async () => {
+    const { phone, eraseCustomer, getRejectedInput } = await queueConflictingSale();
+    await phone.syncAll();
+
+    await eraseCustomer();
+
+    expect(await getRejectedInput()).not.toHaveProperty('note');
+  });
+
+  it('keeps its price at the erasure', async () => {
+    const { phone, eraseCustomer, getRejectedInput } = await queueConflictingSale();
+    await phone.syncAll();
+
+    await eraseCustomer();
+
+    expect(await getRejectedInput()).toHaveProperty('priceKurus', 1_450_000);
+  });
+
+  it('is stored without its note if it arrives after the erasure', async () => {
+    const { phone, eraseCustomer, getRejectedInput } = await queueConflictingSale();
+    await eraseCustomer();
+
+    await phone.syncAll();
+
+    expect(await getRejectedInput()).not.toHaveProperty('note');
+  });
+});
+
+it("stores no file name of a transaction's document that arrives after the erasure", async () => {
+  const owner = await createOwner(await createTestServer());
+  const customerId = await createCustomer(owner);
+  const { purchaseId } = await purchaseDevice(owner, { customerId });
+  const phone = await createTestPhone(owner);
+  await attachDocument(phone, { type: 'other', transactionId: purchaseId, fileName: 'Elif.jpg' });
+  await owner.runMutation('customers.erase', { customerId });
+
+  await phone.syncAll();
+
+  expect(await owner.runQuery('rejectedMutations.list', {})).toMatchObject([
+    { inputJson: `{"customerId":"${customerId}"}` },
+  ]);
 });
 
 it("stops serving the customer's ID image", async () => {

@@ -1,18 +1,16 @@
 import { object } from 'yup';
 import { recordDeletion } from '../audit/record-change';
+import type { AuditChange } from '../audit/tables';
 import { deleteCustomerDocuments } from '../documents/delete-customer-documents';
 import type { MutationContext } from '../operations/context';
 import { defineMutation } from '../operations/define-operation';
 import { updateRow } from '../operations/rows';
 import { idSchema } from '../operations/schemas';
-import { buildContainsCondition } from '../values/search-text';
 import { assertCustomerExists } from './customer-records';
+import { redactRejectedMutations } from './redact-rejected-input';
 
 // The same in every language, because each transaction shows it in place of the name.
-const ERASED_NAME = '•••';
-
-// Their inputs hold contact fields or a file name. Other inputs refer to a customer only by id.
-const PERSONAL_DATA_OPERATIONS = ['customers.create', 'customers.update', 'documents.attach'];
+const ERASED_TEXT = '•••';
 
 async function eraseConfirmationPhones(
   context: MutationContext,
@@ -29,44 +27,47 @@ async function eraseConfirmationPhones(
 async function eraseAuditValues(context: MutationContext, customerId: string): Promise<void> {
   await context.database
     .updateTable('auditEntry')
-    .set({ recordName: ERASED_NAME, changesJson: '[]', version: context.version })
+    .set({ recordName: ERASED_TEXT, changesJson: '[]', version: context.version })
     .where('storeId', '=', context.storeId)
     .where('recordId', '=', customerId)
     .execute();
 }
 
-async function eraseRejectedInputs(context: MutationContext, customerId: string): Promise<void> {
+async function eraseTransactionNotes(context: MutationContext, customerId: string): Promise<void> {
   await context.database
-    .updateTable('rejectedMutation')
-    .set({ inputJson: JSON.stringify({ customerId }), version: context.version })
+    .updateTable('deviceTransaction')
+    .set({ note: null, version: context.version })
     .where('storeId', '=', context.storeId)
-    .where('operationName', 'in', PERSONAL_DATA_OPERATIONS)
-    .where(buildContainsCondition('inputJson', customerId))
+    .where('customerId', '=', customerId)
+    .where('note', 'is not', null)
     .execute();
 }
 
-const customerInputSchema = object({ customerId: idSchema.required() }).required();
-
-/** Returns the input to store for a rejected mutation, without an erased customer's data. */
-export async function redactRejectedInput(
-  context: MutationContext,
-  operationName: string,
-  input: unknown,
-): Promise<unknown> {
-  if (
-    !PERSONAL_DATA_OPERATIONS.includes(operationName) ||
-    !customerInputSchema.isValidSync(input, { strict: true })
-  ) {
-    return input;
+function maskNote(change: AuditChange): AuditChange {
+  if (change.field !== 'note') {
+    return change;
   }
-  const erasedCustomer = await context.database
-    .selectFrom('customer')
-    .select('id')
-    .where('storeId', '=', context.storeId)
-    .where('id', '=', input.customerId)
-    .where('searchText', '=', '')
-    .executeTakeFirst();
-  return erasedCustomer ? { customerId: erasedCustomer.id } : input;
+  return {
+    ...change,
+    previousValue: change.previousValue === null ? null : ERASED_TEXT,
+    newValue: change.newValue === null ? null : ERASED_TEXT,
+  };
+}
+
+/** Keeps the other changes of the customer's transactions, such as a corrected price. */
+async function eraseAuditedNotes(context: MutationContext, customerId: string): Promise<void> {
+  const entries = await context.database
+    .selectFrom('auditEntry')
+    .innerJoin('deviceTransaction', 'deviceTransaction.id', 'auditEntry.recordId')
+    .select(['auditEntry.id', 'changesJson'])
+    .where('auditEntry.storeId', '=', context.storeId)
+    .where('action', '=', 'updated')
+    .where('customerId', '=', customerId)
+    .execute();
+  for (const { id, changesJson } of entries) {
+    const changes = (JSON.parse(changesJson) as AuditChange[]).map(maskNote);
+    await updateRow(context, 'auditEntry', id, { changesJson: JSON.stringify(changes) });
+  }
 }
 
 /** Keeps the row, so the customer's transactions, debts and payments stay valid. */
@@ -78,7 +79,7 @@ export const eraseCustomer = defineMutation({
     await assertCustomerExists(context, customerId);
 
     await updateRow(context, 'customer', customerId, {
-      fullName: ERASED_NAME,
+      fullName: ERASED_TEXT,
       phone: null,
       nationalId: null,
       maskedNationalId: null,
@@ -88,11 +89,13 @@ export const eraseCustomer = defineMutation({
     await deleteCustomerDocuments(context, customerId);
     await eraseConfirmationPhones(context, customerId);
     await eraseAuditValues(context, customerId);
-    await eraseRejectedInputs(context, customerId);
+    await eraseTransactionNotes(context, customerId);
+    await eraseAuditedNotes(context, customerId);
+    await redactRejectedMutations(context);
     await recordDeletion(context, {
       recordType: 'customer',
       recordId: customerId,
-      recordName: ERASED_NAME,
+      recordName: ERASED_TEXT,
     });
     return { customerId };
   },

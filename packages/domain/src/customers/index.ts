@@ -1,3 +1,3 @@
 export type { Customer } from './customer-records';
-export { redactRejectedInput } from './erase-customer';
+export { redactRejectedInput, TRANSACTION_NOTE_OPERATIONS } from './redact-rejected-input';
 export { selectVisibleNationalId } from './visibility';

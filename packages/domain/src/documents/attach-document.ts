@@ -43,11 +43,11 @@ async function resolveOwner(context: QueryContext, owner: DocumentOwner): Promis
   };
 }
 
-/** Keeps a phone that was offline during an erasure from adding the customer's ID again. */
+/** Keeps a phone that was offline during an erasure from adding the customer's documents again. */
 async function assertCustomerNotErased(context: QueryContext, customerId: string): Promise<void> {
   const { isErased } = await getCustomerOrThrow(context, customerId);
   if (isErased) {
-    throw new DomainError('NOT_FOUND', `customerId=${customerId} was erased`);
+    throw new DomainError('CUSTOMER_ERASED', `customerId=${customerId} was erased`);
   }
 }
 
@@ -66,10 +66,10 @@ export const attachDocument = defineMutation({
 
   async applyMutation(context, { documentId, type, mimeType, fileName, ...owner }) {
     const { deviceId, customerId, transactionKind } = await resolveOwner(context, owner);
-    if (type === 'id' && customerId !== null) {
+    const isDevicePhoto = type === 'photo' && deviceId !== null;
+    if (!isDevicePhoto && customerId !== null) {
       await assertCustomerNotErased(context, customerId);
     }
-    const isDevicePhoto = type === 'photo' && deviceId !== null;
 
     await context.database
       .insertInto('document')

@@ -43,7 +43,7 @@ export const customers = defineMessages({
     erase: 'Erase personal data',
     eraseTitle: "Erase this customer's personal data?",
     eraseMessage:
-      'Their name, phone, ID number, note and documents are erased for good, so you can no longer show who sold you a device. Amounts and debts stay.',
+      'Their name, phone, ID number, documents and notes, including those on their transactions, are erased for good, so you can no longer show who sold you a device. Amounts and debts stay.',
     confirmErase: 'Erase',
     erasedTitle: 'Personal data erased',
     erasedMessage: "This customer's transactions and amounts are kept without their name.",
@@ -90,7 +90,7 @@ export const customers = defineMessages({
     erase: 'Kişisel verileri sil',
     eraseTitle: 'Müşterinin kişisel verileri silinsin mi?',
     eraseMessage:
-      'Adı, telefonu, kimlik numarası, notu ve belgeleri kalıcı olarak silinir; cihazı kimden aldığınızı artık gösteremezsiniz. Tutarlar ve borçlar kalır.',
+      'Adı, telefonu, kimlik numarası, belgeleri ve işlemlerindekiler dahil tüm notları kalıcı olarak silinir; cihazı kimden aldığınızı artık gösteremezsiniz. Tutarlar ve borçlar kalır.',
     confirmErase: 'Kalıcı olarak sil',
     erasedTitle: 'Kişisel veriler silindi',
     erasedMessage: 'Bu müşterinin işlemleri ve tutarları isimsiz olarak saklanıyor.',

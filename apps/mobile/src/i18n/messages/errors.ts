@@ -47,6 +47,7 @@ export const errors = defineMessages({
     ALREADY_MEMBER: 'This person is already in the store, or has been invited.',
     INVITATION_NOT_AVAILABLE: 'This invitation is no longer valid.',
     CUSTOMER_REQUIRED: 'Choose the customer for a trade-in or credit.',
+    CUSTOMER_ERASED: "This customer's personal data was erased, so no document can be added.",
     PAYMENT_EXCEEDS_BALANCE: 'This is more than the customer still owes.',
     RECEIVABLE_BELOW_COLLECTED:
       'More than this has already been collected. Delete those payments first.',
@@ -103,6 +104,7 @@ export const errors = defineMessages({
     ALREADY_MEMBER: 'Bu kişi zaten mağazada ya da davet edilmiş.',
     INVITATION_NOT_AVAILABLE: 'Bu davet artık geçerli değil.',
     CUSTOMER_REQUIRED: 'Takas veya veresiye için müşteriyi seçin.',
+    CUSTOMER_ERASED: 'Bu müşterinin kişisel verileri silindiği için belge eklenemez.',
     PAYMENT_EXCEEDS_BALANCE: 'Bu tutar müşterinin kalan borcundan fazla.',
     RECEIVABLE_BELOW_COLLECTED: 'Bundan fazlası tahsil edilmiş. Önce o tahsilatları silin.',
     DEVICE_NOT_SOLD: 'Bu satış iade alınmış, silinmiş ya da cihaz tekrar alınmış.',
