@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { Inbox } from '../../dev/server/inbox';
 import { createOwner, createStoreFor } from '../support/api-users';
 import { purchaseDevice } from '../support/factories';
 import { addStaff } from '../support/members';
-import { fillField, pressControl } from './support/actions';
+import { fillField, openTab, pressControl } from './support/actions';
 import { createPhone, renderApp, server } from './support/render-app';
 
 /** Returns an owner with two unread notifications: an accepted invitation and a purchase. */
@@ -112,4 +112,19 @@ it('delivers pushes once the user turns them on in the list', async () => {
     const inbox = (await (await server.fetch(`${server.apiUrl}/dev/inbox.json`)).json()) as Inbox;
     expect(inbox.map(({ recipient }) => recipient)).toContain(phone.fakePush.token);
   });
+});
+
+it('unregisters from push at an offline sign-out', async () => {
+  const phone = createPhone(await createOwner(server));
+  renderApp(phone);
+  await openTab('More');
+  await waitFor(() => expect(phone.fakePush.isRegistered).toBe(true));
+  act(() => phone.fakePlatform.setConnected(false));
+
+  await pressControl('Sign out');
+  await screen.findByText('Sign out?');
+  await pressControl('Sign out');
+  await screen.findByLabelText('E-mail');
+
+  expect(phone.fakePush.isRegistered).toBe(false);
 });

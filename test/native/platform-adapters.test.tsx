@@ -21,6 +21,8 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
 }));
 
 afterEach(() => {
@@ -107,5 +109,23 @@ describe('subscribeToTaps', () => {
     nativePushServices.push.subscribeToTaps(listener);
 
     expect(listener).not.toHaveBeenCalled();
+  });
+});
+
+describe('unregisterInstallation', () => {
+  const unregisterForNotifications = Notifications.unregisterForNotificationsAsync as jest.Mock;
+
+  it('unregisters from APNs or FCM', async () => {
+    await nativePushServices.push.unregisterInstallation();
+
+    expect(unregisterForNotifications).toHaveBeenCalledTimes(1);
+  });
+
+  it('removes the displayed pushes even if FCM is unreachable', async () => {
+    unregisterForNotifications.mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+
+    await Promise.allSettled([nativePushServices.push.unregisterInstallation()]);
+
+    expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
   });
 });

@@ -5,6 +5,8 @@ import type { FakeDependencies } from './platform';
 export interface FakePushServices extends PushServices {
   fakePush: {
     token: string;
+    /** Whether the phone would display a push that is sent to `token`. */
+    isRegistered: boolean;
     badgeCount: number;
     /** Taps a push. Before the app is rendered, this is the tap that launches it. */
     emitTap(data: unknown): void;
@@ -18,6 +20,7 @@ export function createFakePushServices({ random }: FakeDependencies): FakePushSe
 
   const fakePush: FakePushServices['fakePush'] = {
     token: `fake-${random.createId()}`,
+    isRegistered: false,
     badgeCount: 0,
     emitTap: (data) => (tapListener ? tapListener(data) : pendingTaps.push(data)),
   };
@@ -25,7 +28,13 @@ export function createFakePushServices({ random }: FakeDependencies): FakePushSe
   return {
     fakePush,
     push: {
-      getToken: async () => ({ platform, token: fakePush.token }),
+      async getToken() {
+        fakePush.isRegistered = true;
+        return { platform, token: fakePush.token };
+      },
+      async unregisterInstallation() {
+        fakePush.isRegistered = false;
+      },
       subscribeToTokenChanges: () => () => undefined,
       subscribeToTaps(listener) {
         tapListener = listener;

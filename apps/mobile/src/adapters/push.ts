@@ -39,6 +39,13 @@ export const nativePushServices: PushServices = {
       return toPushToken(await Notifications.getDevicePushTokenAsync());
     },
 
+    async unregisterInstallation() {
+      await Promise.all([
+        Notifications.unregisterForNotificationsAsync(),
+        Notifications.dismissAllNotificationsAsync(),
+      ]);
+    },
+
     subscribeToTokenChanges(listener) {
       const subscription = Notifications.addPushTokenListener((token) =>
         listener(toPushToken(token)),

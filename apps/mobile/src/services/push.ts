@@ -8,6 +8,11 @@ export interface PushServices {
   push: {
     /** Rejects if the phone cannot reach APNs or FCM, or the build has no push credentials. */
     getToken(): Promise<PushToken>;
+    /**
+     * Removes the displayed pushes, and stops delivery until the next `getToken`. iOS does so
+     * offline. Android rejects if it cannot reach FCM.
+     */
+    unregisterInstallation(): Promise<void>;
     /** Returns the unsubscriber. */
     subscribeToTokenChanges(listener: (token: PushToken) => void): () => void;
     /**

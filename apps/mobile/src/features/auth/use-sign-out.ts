@@ -11,6 +11,7 @@ import { useUnsentFileCount } from '../settings/use-unsent-file-count';
 /** Returns an action that confirms, erases the stores' rows and ends the session, online or not. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
+  const { push } = useServices();
   const { session } = useAppStores();
   const { syncClient, token } = useConnection();
   const unsentFileCount = useUnsentFileCount();
@@ -23,6 +24,8 @@ export function useSignOut(): () => Promise<void> {
       expiredEmail: null,
       unrevokedTokens: [...unrevokedTokens, token],
     }));
+    // If this fails, pushes stop when `useTokenRevocation` reaches the server.
+    push.unregisterInstallation().catch(() => undefined);
   }
 
   return () => {
