@@ -48,6 +48,9 @@ it.each([
   ['?12.500,00', 1_250_000],
   [0, null],
   ['₺ -', null],
+  ['1,250050E+04', 1_250_050],
+  ['1.2345e4', 1_234_500],
+  ['7.50E+02', 75_000],
 ])('reads the price %j', (cell, value) => {
   expect(parsePriceCell(cell)).toEqual({ value });
 });
@@ -59,6 +62,13 @@ it.each(['$500', '500 EUR', '500usd', '500 dolar'])('detects a foreign currency 
 it.each(['12.34.5', '-100', -100, 12.345, 356938035643809])('refuses the price %j', (cell) => {
   expect(parsePriceCell(cell)).toEqual({ cause: 'invalid_amount' });
 });
+
+it.each(['1,25E+04', '1.235E+04', '1E+04'])(
+  'refuses the price %j, which may be rounded',
+  (cell) => {
+    expect(parsePriceCell(cell)).toEqual({ cause: 'invalid_amount' });
+  },
+);
 
 it.each([
   ['128GB', 128],

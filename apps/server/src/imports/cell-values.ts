@@ -18,6 +18,7 @@ const MIN_INEXACT_NUMBER = 1e15;
 const MIN_UNITLESS_STORAGE_GB = 4;
 /** A long number with thousands separators or zero decimals, such as 8.690.000.000.012,00. */
 const FORMATTED_CODE_PATTERN = /^(\d{12,}|\d{1,3}(?:[.,\s]\d{3}){4})(?:[.,]00?)?$/;
+const SCIENTIFIC_NOTATION_PATTERN = /^\d+(?:[.,](\d+))?e\+?(\d+)$/i;
 
 export type CellResult<Value> = { value: Value } | { cause: RowCause };
 
@@ -77,7 +78,17 @@ function convertNumberToKurus(lira: number): number | null {
   return isAmbiguous ? null : parseMoney(lira.toFixed(2));
 }
 
+/** Requires a digit for every lira, because the scientific format shows 12,549 as `1,25E+04`. */
+function convertScientificTextToKurus(text: string): number | null {
+  const [, fractionDigits = '', exponent] = SCIENTIFIC_NOTATION_PATTERN.exec(text) ?? [];
+  const isAmbiguous = fractionDigits.length < Number(exponent);
+  return isAmbiguous ? null : parseMoney(Number(text.replace(',', '.')).toFixed(2));
+}
+
 function convertTextToKurus(text: string): number | null {
+  if (SCIENTIFIC_NOTATION_PATTERN.test(text)) {
+    return convertScientificTextToKurus(text);
+  }
   // Windows-1254 has no lira sign, so a spreadsheet program saves a question mark in its place.
   const amountText = text.replace(/^\?|\?$/, '₺');
   // The accounting format shows zero as a dash beside the currency.

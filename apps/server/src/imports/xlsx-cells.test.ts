@@ -53,6 +53,17 @@ it.each(['[$₺-41F]#,##0.00', '#,##0.00\\ "TL"', '[$TRY]\\ 0', '[$-41F]0', '#,#
   },
 );
 
+it('reads a price that is stored and formatted with an exponent', async () => {
+  const entries = unzipSync(await createWorkbook('0.00E+00'));
+  const sheetXml = strFromU8(entries[STOCK_SHEET_PATH]).replace('<v>500</v>', '<v>1.25E4</v>');
+
+  const { items } = await previewWorkbook(
+    zipSync({ ...entries, [STOCK_SHEET_PATH]: strToU8(sheetXml) }),
+  );
+
+  expect(items).toMatchObject([{ costKurus: 1_250_000 }]);
+});
+
 it('refuses a row with an error cell in a mapped column', async () => {
   const { rows } = await previewWorkbook(await createWorkbookWithError('C2'));
 
