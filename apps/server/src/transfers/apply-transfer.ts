@@ -4,6 +4,7 @@ import { getActiveMembershipOrThrow } from '../memberships/membership-records';
 import type { ServerContext } from '../server-context';
 import { createMutationContext, type ServerMutationContext } from '../sync/run-store-mutation';
 import { lockStore } from '../sync/store-lock';
+import { copyDevicePhotos } from './copy-device-photos';
 
 interface TransferRequest extends Transfer {
   storeId: string;
@@ -49,6 +50,20 @@ export function applyTransfer(
       .where('storeId', '=', storeId)
       .where('id', '=', transfer.transferId)
       .executeTakeFirst();
-    return recordedTransfer?.relatedDeviceId ?? transferDevice(source, destination, transfer);
+    if (recordedTransfer?.relatedDeviceId) {
+      return recordedTransfer.relatedDeviceId;
+    }
+
+    const { sourceDeviceId, destinationDeviceId } = await transferDevice(
+      source,
+      destination,
+      transfer,
+    );
+    await copyDevicePhotos(
+      server,
+      { ...source, deviceId: sourceDeviceId },
+      { ...destination, deviceId: destinationDeviceId },
+    );
+    return destinationDeviceId;
   });
 }

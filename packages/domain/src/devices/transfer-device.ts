@@ -38,13 +38,13 @@ async function copyLabelAliases(
 
 /**
  * Moves a device with its label and cost, and without cash. Only the server can run it, with both
- * stores locked. Returns the device's id in the destination store.
+ * stores locked. Returns the device's id in each store, because `transfer.deviceId` can be an alias.
  */
 export async function transferDevice(
   source: MutationContext,
   destination: MutationContext,
   transfer: Transfer,
-): Promise<string> {
+): Promise<{ sourceDeviceId: string; destinationDeviceId: string }> {
   const device = await getStockedDeviceOrThrow(
     source,
     transfer.deviceId,
@@ -80,5 +80,5 @@ export async function transferDevice(
   });
   await updateRow(source, 'deviceTransaction', transfer.transferId, { relatedDeviceId: deviceId });
   await copyLabelAliases(source, destination, device.id, deviceId);
-  return deviceId;
+  return { sourceDeviceId: device.id, destinationDeviceId: deviceId };
 }

@@ -22,7 +22,8 @@ export const stock = defineMessages({
     transferDevice: 'Transfer device',
     transferred: 'Device transferred',
     destination: 'To which store?',
-    transferNotice: 'The device keeps its label and cost. No sale or cash movement is recorded.',
+    transferNotice:
+      'The device keeps its label, cost and photos. No sale or cash movement is recorded.',
     transferOffline: 'A transfer needs a connection.',
     noDestinationTitle: 'You have no other store',
     noDestinationMessage: 'A device can be transferred between stores that you own.',
@@ -51,7 +52,8 @@ export const stock = defineMessages({
     transferDevice: 'Cihazı sevk et',
     transferred: 'Cihaz sevk edildi',
     destination: 'Hangi mağazaya?',
-    transferNotice: 'Cihazın etiketi ve maliyeti korunur. Satış veya kasa hareketi oluşmaz.',
+    transferNotice:
+      'Cihazın etiketi, maliyeti ve fotoğrafları korunur. Satış veya kasa hareketi oluşmaz.',
     transferOffline: 'Sevk için internet bağlantısı gerekir.',
     noDestinationTitle: 'Başka mağazanız yok',
     noDestinationMessage: 'Cihazlar yalnızca sahibi olduğunuz mağazalar arasında sevk edilir.',
