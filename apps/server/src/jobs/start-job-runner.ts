@@ -9,6 +9,7 @@ import { notificationJobs } from '../notifications/jobs';
 import type { ServerContext } from '../server-context';
 import type { Job } from './job';
 import { startWorkerPool, type WorkerPool } from './start-worker-pool';
+import { unlockOrphanedJobsJob } from './unlock-orphaned-jobs';
 
 const RESTART_DELAY_MS = 500;
 
@@ -18,6 +19,7 @@ const JOBS: Job<unknown>[] = [
   ...importJobs,
   ...membershipJobs,
   ...notificationJobs,
+  unlockOrphanedJobsJob,
 ];
 
 export interface JobRunner {
