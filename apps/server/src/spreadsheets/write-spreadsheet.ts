@@ -1,3 +1,4 @@
+import { CELL_FORMATS } from '@phone-shop/domain';
 import { runWorker } from './run-worker';
 
 /** `money` is in kuruş, `date` is `YYYY-MM-DD` and `localTime` is `YYYY-MM-DDTHH:mm:ss`. */
@@ -14,7 +15,7 @@ export interface OutputSheet {
 export async function writeSpreadsheet(sheets: OutputSheet[]): Promise<Buffer> {
   const bytes = await runWorker<Uint8Array>({
     url: new URL('./write-worker.js', import.meta.url),
-    workerData: sheets,
+    workerData: { sheets, formats: CELL_FORMATS },
     maxHeapMegabytes: 1024,
   });
   return Buffer.from(bytes);

@@ -2,15 +2,16 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import writeXlsxFile from 'write-excel-file/node';
 
+const { sheets, formats } = workerData;
+
 const CELL_FACTORIES = {
-  // The text format keeps an IMEI from becoming a number, and `=…` a formula, even when edited.
-  text: (value) => ({ type: String, value, format: '@' }),
+  text: (value) => ({ type: String, value, format: formats.text }),
   integer: (value) => ({ type: Number, value }),
-  money: (kurus) => ({ type: Number, value: kurus / 100, format: '[$₺-41F]#,##0.00' }),
-  percent: (percent) => ({ type: Number, value: percent / 100, format: '0%' }),
-  date: (date) => ({ type: Date, value: new Date(date), format: 'dd.mm.yyyy' }),
+  money: (kurus) => ({ type: Number, value: kurus / 100, format: formats.money }),
+  percent: (percent) => ({ type: Number, value: percent / 100, format: formats.percent }),
+  date: (date) => ({ type: Date, value: new Date(date), format: formats.date }),
   // A spreadsheet date has no time zone, and the library writes the UTC fields of a `Date`.
-  localTime: (time) => ({ type: Date, value: new Date(`${time}Z`), format: 'dd.mm.yyyy hh:mm' }),
+  localTime: (time) => ({ type: Date, value: new Date(`${time}Z`), format: formats.localTime }),
 };
 
 function buildSheet({ name, columns, rows }) {
@@ -28,4 +29,4 @@ function buildSheet({ name, columns, rows }) {
   };
 }
 
-parentPort.postMessage(await writeXlsxFile(workerData.map(buildSheet)).toBuffer());
+parentPort.postMessage(await writeXlsxFile(sheets.map(buildSheet)).toBuffer());

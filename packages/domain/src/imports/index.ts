@@ -1,3 +1,4 @@
+export * from './cell-formats';
 export * from './export-protocol';
 export * from './import-fields';
 export * from './import-protocol';

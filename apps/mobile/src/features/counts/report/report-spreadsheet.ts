@@ -1,4 +1,5 @@
 import {
+  CELL_FORMATS,
   toIstanbulTime,
   type CountReport,
   type ReportRow,
@@ -19,15 +20,14 @@ const COLUMNS = [
   { name: 'duplicateCount', width: 12 },
 ] as const;
 
-/** The text format keeps an IMEI from becoming a number, and `=…` a formula, even when edited. */
 function createTextCell(text: string | null): Cell {
-  return text === null ? null : { type: String, value: text, format: '@' };
+  return text === null ? null : { type: String, value: text, format: CELL_FORMATS.text };
 }
 
 function createMoneyCell(amountKurus: number | null): Cell {
   return amountKurus === null
     ? null
-    : { type: Number, value: amountKurus / 100, format: '[$₺-41F]#,##0.00' };
+    : { type: Number, value: amountKurus / 100, format: CELL_FORMATS.money };
 }
 
 /** A spreadsheet date has no time zone, and the library writes the UTC fields of a `Date`. */
@@ -36,7 +36,7 @@ function createTimeCell(timestamp: Timestamp | null): Cell {
     return null;
   }
   const localTime = toIstanbulTime(timestamp).format('YYYY-MM-DDTHH:mm:ss');
-  return { type: Date, value: new Date(`${localTime}Z`), format: 'dd.mm.yyyy hh:mm' };
+  return { type: Date, value: new Date(`${localTime}Z`), format: CELL_FORMATS.localTime };
 }
 
 function createCells(section: ReportSection, row: ReportRow): Cell[] {
