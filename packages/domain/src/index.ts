@@ -3,6 +3,7 @@ export * from './audit/tables';
 export * from './cash';
 export * from './customers';
 export * from './devices';
+export * from './display-names';
 export * from './errors';
 export * from './memberships/permissions';
 export * from './operations/context';

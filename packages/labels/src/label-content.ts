@@ -1,18 +1,12 @@
 import {
+  DISPLAY_NAMES,
   formatMoney,
   formatStorage,
   getDeviceName,
   getIdentifierSuffix,
-  type DeviceCondition,
   type DeviceRow,
   type PlainDate,
 } from '@phone-shop/domain';
-
-const CONDITION_NAMES: Record<DeviceCondition, string> = {
-  new: 'Sıfır',
-  used: 'İkinci el',
-  refurbished: 'Yenilenmiş',
-};
 
 export interface LabelContent {
   qrText: string;
@@ -45,7 +39,7 @@ export function createLabelContent(
   printDate: PlainDate,
 ): LabelContent {
   const { storageGb, listPriceKurus } = device;
-  const conditionName = CONDITION_NAMES[device.condition];
+  const conditionName = DISPLAY_NAMES.tr.deviceConditions[device.condition];
   const dateText = printDate.split('-').reverse().join('.');
   const identifierSuffix = getIdentifierSuffix(device);
   return {

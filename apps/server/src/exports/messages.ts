@@ -1,6 +1,6 @@
 import type { Language } from '@phone-shop/domain';
 
-// The importer must recognize the device and accessory titles, the statuses and the conditions.
+// The importer must recognize the device and accessory titles.
 const en = {
   sheets: {
     devices: 'Devices',
@@ -53,38 +53,6 @@ const en = {
     moneyOut: 'Money out',
     paymentMethod: 'Payment method',
   },
-  deviceTypes: { phone: 'Phone', tablet: 'Tablet', smart: 'Smart device' },
-  conditions: { new: 'New', used: 'Used', refurbished: 'Refurbished' },
-  statuses: {
-    in_stock: 'In stock',
-    sold: 'Sold',
-    transferred: 'Transferred',
-    written_off: 'Written off',
-  },
-  kinds: {
-    purchase: 'Purchase',
-    opening_stock: 'Opening stock',
-    transfer_in: 'Transferred in',
-    sale: 'Sale',
-    return: 'Return',
-    transfer_out: 'Transferred out',
-    write_off: 'Write-off',
-    in: 'Goods in',
-    gift: 'Gift',
-    correction: 'Correction',
-  },
-  cashCategories: {
-    device_purchase: 'Device purchase',
-    device_sale: 'Device sale',
-    accessory_purchase: 'Accessory purchase',
-    accessory_sale: 'Accessory sale',
-    receivable_payment: 'Credit payment',
-    other_income: 'Other income',
-    expense: 'Expense',
-    repair: 'Repair',
-    refund: 'Refund',
-  },
-  paymentMethods: { cash: 'Cash', card: 'Card', transfer: 'Transfer' },
   priceList: {
     title: 'Price list',
     noPrice: 'Ask for price',
@@ -146,38 +114,6 @@ const tr: ExportMessages = {
     moneyOut: 'Çıkış',
     paymentMethod: 'Ödeme yöntemi',
   },
-  deviceTypes: { phone: 'Telefon', tablet: 'Tablet', smart: 'Akıllı cihaz' },
-  conditions: { new: 'Sıfır', used: 'İkinci el', refurbished: 'Yenilenmiş' },
-  statuses: {
-    in_stock: 'Stokta',
-    sold: 'Satıldı',
-    transferred: 'Sevk edildi',
-    written_off: 'Stoktan düşüldü',
-  },
-  kinds: {
-    purchase: 'Alış',
-    opening_stock: 'Açılış stoğu',
-    transfer_in: 'Sevkle geldi',
-    sale: 'Satış',
-    return: 'İade',
-    transfer_out: 'Sevk edildi',
-    write_off: 'Stoktan düşme',
-    in: 'Mal girişi',
-    gift: 'Hediye',
-    correction: 'Düzeltme',
-  },
-  cashCategories: {
-    device_purchase: 'Cihaz alışı',
-    device_sale: 'Cihaz satışı',
-    accessory_purchase: 'Aksesuar alışı',
-    accessory_sale: 'Aksesuar satışı',
-    receivable_payment: 'Veresiye tahsilatı',
-    other_income: 'Diğer gelir',
-    expense: 'Gider',
-    repair: 'Tamir',
-    refund: 'İade',
-  },
-  paymentMethods: { cash: 'Nakit', card: 'Kart', transfer: 'Havale' },
   priceList: {
     title: 'Fiyat listesi',
     noPrice: 'Fiyat sorunuz',

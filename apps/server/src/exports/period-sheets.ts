@@ -1,5 +1,6 @@
 import {
   buildCashVisibilityCondition,
+  DISPLAY_NAMES,
   getDeviceName,
   hasPermission,
   selectVisiblePrice,
@@ -8,7 +9,6 @@ import {
 import { sql } from 'kysely';
 import type { OutputSheet } from '../spreadsheets/write-spreadsheet';
 import { buildPeriodCondition, buildSheet, toLocalTime, type ExportContext } from './build-sheet';
-import { EXPORT_MESSAGES } from './messages';
 
 /** A return reverses the margin of its sale, so that the column's sum excludes returned sales. */
 const MARGIN = sql<number | null>`case "deviceTransaction".kind
@@ -25,7 +25,7 @@ async function getMemberNames({ database, storeId }: ExportContext): Promise<Map
 }
 
 export async function buildTransactionSheet(context: ExportContext): Promise<OutputSheet> {
-  const { kinds, statuses } = EXPORT_MESSAGES[context.language];
+  const { transactionKinds, deviceStatuses } = DISPLAY_NAMES[context.language];
   const memberNames = await getMemberNames(context);
   const canViewMargin = hasPermission(context.membership, 'viewFinance');
   const transactions = await context.database
@@ -50,20 +50,20 @@ export async function buildTransactionSheet(context: ExportContext): Promise<Out
 
   return buildSheet(context, 'deviceTransactions', transactions, [
     ['time', 'localTime', (row) => toLocalTime(row.createdAt)],
-    ['transaction', 'text', (row) => kinds[row.kind]],
+    ['transaction', 'text', (row) => transactionKinds[row.kind]],
     ['device', 'text', getDeviceName],
     ['identifier', 'text', (row) => row.imei ?? row.serial],
     ['amount', 'money', (row) => row.priceKurus],
     ['margin', 'money', (row) => (canViewMargin ? row.marginKurus : null)],
     ['customer', 'text', (row) => row.fullName],
-    ['status', 'text', (row) => statuses[row.status]],
+    ['status', 'text', (row) => deviceStatuses[row.status]],
     ['member', 'text', (row) => memberNames.get(row.createdBy) ?? null],
     ['note', 'text', (row) => row.note],
   ]);
 }
 
 export async function buildMovementSheet(context: ExportContext): Promise<OutputSheet> {
-  const { kinds } = EXPORT_MESSAGES[context.language];
+  const { accessoryMovementKinds } = DISPLAY_NAMES[context.language];
   const memberNames = await getMemberNames(context);
   const movements = await context.database
     .selectFrom('accessoryMovement')
@@ -79,7 +79,7 @@ export async function buildMovementSheet(context: ExportContext): Promise<Output
 
   return buildSheet(context, 'accessoryMovements', movements, [
     ['time', 'localTime', (row) => toLocalTime(row.createdAt)],
-    ['transaction', 'text', (row) => kinds[row.kind]],
+    ['transaction', 'text', (row) => accessoryMovementKinds[row.kind]],
     ['product', 'text', (row) => row.name],
     ['sku', 'text', (row) => row.sku],
     ['quantityChange', 'integer', (row) => row.quantityDelta],
@@ -92,7 +92,7 @@ export async function buildMovementSheet(context: ExportContext): Promise<Output
 
 /** Omits reversed movements, so that the sum of each amount column equals the app's total. */
 export async function buildCashSheet(context: ExportContext): Promise<OutputSheet> {
-  const { cashCategories, paymentMethods } = EXPORT_MESSAGES[context.language];
+  const { cashCategories, paymentMethods } = DISPLAY_NAMES[context.language];
   const memberNames = await getMemberNames(context);
   const movements = await context.database
     .selectFrom('cashMovement')

@@ -1,5 +1,6 @@
 import {
   DEVICE_CONDITIONS,
+  DISPLAY_NAMES,
   formatColour,
   formatMoney,
   formatPhoneNumber,
@@ -45,7 +46,8 @@ export async function buildPriceList(
   storeId: string,
   language: Language,
 ): Promise<string> {
-  const { conditions, priceList } = EXPORT_MESSAGES[language];
+  const { priceList } = EXPORT_MESSAGES[language];
+  const { deviceConditions } = DISPLAY_NAMES[language];
   const store = await database
     .selectFrom('store')
     .select(['name', 'phone'])
@@ -72,7 +74,7 @@ export async function buildPriceList(
       .slice(0, MAX_OFFER_COUNT)
       .filter((offer) => offer.condition === condition)
       .map((offer) => formatOffer(offer, language));
-    return lines.length > 0 ? [conditions[condition], ...lines].join('\n') : [];
+    return lines.length > 0 ? [deviceConditions[condition], ...lines].join('\n') : [];
   });
   if (offers.length > MAX_OFFER_COUNT) {
     sections.push(priceList.truncated);

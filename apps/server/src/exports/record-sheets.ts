@@ -1,4 +1,5 @@
 import {
+  DISPLAY_NAMES,
   formatColour,
   formatPhoneNumber,
   formatStorage,
@@ -9,10 +10,9 @@ import {
 } from '@phone-shop/domain';
 import type { OutputSheet } from '../spreadsheets/write-spreadsheet';
 import { buildSheet, type ExportContext } from './build-sheet';
-import { EXPORT_MESSAGES } from './messages';
 
 export async function buildDeviceSheet(context: ExportContext): Promise<OutputSheet> {
-  const { conditions, deviceTypes, statuses } = EXPORT_MESSAGES[context.language];
+  const { deviceConditions, deviceStatuses, deviceTypes } = DISPLAY_NAMES[context.language];
   const devices = await context.database
     .selectFrom('device')
     .innerJoin('deviceTransaction', 'deviceTransaction.id', 'device.purchaseId')
@@ -42,8 +42,8 @@ export async function buildDeviceSheet(context: ExportContext): Promise<OutputSh
     ['model', 'text', (row) => row.modelText],
     ['storage', 'text', (row) => row.storageGb && formatStorage(row.storageGb)],
     ['colour', 'text', (row) => row.colour && formatColour(row.colour, context.language)],
-    ['condition', 'text', (row) => conditions[row.condition]],
-    ['status', 'text', (row) => statuses[row.status]],
+    ['condition', 'text', (row) => deviceConditions[row.condition]],
+    ['status', 'text', (row) => deviceStatuses[row.status]],
     ['purchaseDate', 'date', (row) => row.purchaseDate],
     ['cost', 'money', (row) => row.costKurus],
     ['listPrice', 'money', (row) => row.listPriceKurus],

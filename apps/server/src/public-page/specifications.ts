@@ -1,4 +1,5 @@
 import {
+  DISPLAY_NAMES,
   formatColour,
   formatStorage,
   getBusinessDate,
@@ -35,7 +36,7 @@ export function formatSpecifications(
   const { storageGb, colour, batteryHealthPercent, warrantyEnd } = listing;
   const messages = MESSAGES[language];
   return {
-    condition: messages.conditions[listing.condition],
+    condition: DISPLAY_NAMES[language].deviceConditions[listing.condition],
     storage: storageGb === null ? null : formatStorage(storageGb),
     colour: colour === null ? null : formatColour(colour, language),
     batteryHealth:

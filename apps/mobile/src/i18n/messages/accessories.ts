@@ -1,3 +1,4 @@
+import { DISPLAY_NAMES } from '@phone-shop/domain';
 import { defineMessages } from '../define-messages';
 
 export const accessories = defineMessages({
@@ -44,13 +45,7 @@ export const accessories = defineMessages({
     lowStockThresholdHint: 'Marked low at or below this',
 
     kind: 'Type',
-    kinds: {
-      opening_stock: 'Opening stock',
-      in: 'Goods in',
-      sale: 'Sale',
-      gift: 'Gift',
-      correction: 'Correction',
-    },
+    kinds: DISPLAY_NAMES.en.accessoryMovementKinds,
     submit: {
       in: 'Add to stock',
       sale: 'Sell',
@@ -137,13 +132,7 @@ export const accessories = defineMessages({
     lowStockThresholdHint: 'Bu adette “Az kaldı” yazar',
 
     kind: 'İşlem',
-    kinds: {
-      opening_stock: 'Açılış stoğu',
-      in: 'Mal girişi',
-      sale: 'Satış',
-      gift: 'Hediye',
-      correction: 'Düzeltme',
-    },
+    kinds: DISPLAY_NAMES.tr.accessoryMovementKinds,
     submit: { in: 'Stoğa ekle', sale: 'Sat', gift: 'Hediye et', correction: 'Stoğu düzelt' },
     submitTotal: { in: 'Satın al · {{total}}', sale: 'Sat · {{total}}' },
     recorded: {

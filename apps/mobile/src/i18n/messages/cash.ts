@@ -1,3 +1,4 @@
+import { DISPLAY_NAMES } from '@phone-shop/domain';
 import { defineMessages } from '../define-messages';
 
 export const cash = defineMessages({
@@ -9,26 +10,12 @@ export const cash = defineMessages({
     category: 'Category',
     direction: 'Direction',
     paymentMethod: 'Payment method',
-    methods: {
-      cash: 'Cash',
-      card: 'Card',
-      transfer: 'Transfer',
-    },
+    methods: DISPLAY_NAMES.en.paymentMethods,
     directions: {
       in: 'Money in',
       out: 'Money out',
     },
-    categories: {
-      device_purchase: 'Device purchase',
-      device_sale: 'Device sale',
-      accessory_purchase: 'Accessory purchase',
-      accessory_sale: 'Accessory sale',
-      receivable_payment: 'Credit payment',
-      other_income: 'Other income',
-      expense: 'Expense',
-      repair: 'Repair',
-      refund: 'Refund',
-    },
+    categories: DISPLAY_NAMES.en.cashCategories,
     notePlaceholders: {
       expense: 'Rent, electricity, lunch…',
       other_income: 'Data transfer, commission…',
@@ -59,26 +46,12 @@ export const cash = defineMessages({
     category: 'Tür',
     direction: 'Yön',
     paymentMethod: 'Ödeme şekli',
-    methods: {
-      cash: 'Nakit',
-      card: 'Kart',
-      transfer: 'Havale',
-    },
+    methods: DISPLAY_NAMES.tr.paymentMethods,
     directions: {
       in: 'Para girişi',
       out: 'Para çıkışı',
     },
-    categories: {
-      device_purchase: 'Cihaz alışı',
-      device_sale: 'Cihaz satışı',
-      accessory_purchase: 'Aksesuar alışı',
-      accessory_sale: 'Aksesuar satışı',
-      receivable_payment: 'Veresiye tahsilatı',
-      other_income: 'Diğer gelir',
-      expense: 'Gider',
-      repair: 'Tamir',
-      refund: 'İade',
-    },
+    categories: DISPLAY_NAMES.tr.cashCategories,
     notePlaceholders: {
       expense: 'Kira, elektrik, yemek…',
       other_income: 'Veri aktarımı, komisyon…',

@@ -1,30 +1,18 @@
+import { DISPLAY_NAMES } from '@phone-shop/domain';
 import { defineMessages } from '../define-messages';
 
 export const devices = defineMessages({
   en: {
     device: 'Device',
     status: 'Status',
-    statuses: {
-      in_stock: 'In stock',
-      sold: 'Sold',
-      transferred: 'Transferred',
-      written_off: 'Written off',
-    },
+    statuses: DISPLAY_NAMES.en.deviceStatuses,
     filters: {
       in_stock: 'In stock',
       sold: 'Sold',
       all: 'All',
     },
-    conditions: {
-      new: 'New',
-      used: 'Used',
-      refurbished: 'Refurbished',
-    },
-    types: {
-      phone: 'Phone',
-      tablet: 'Tablet',
-      smart: 'Smart device',
-    },
+    conditions: DISPLAY_NAMES.en.deviceConditions,
+    types: DISPLAY_NAMES.en.deviceTypes,
     fields: {
       imei: 'IMEI',
       imei2: 'Second IMEI',
@@ -82,27 +70,14 @@ export const devices = defineMessages({
   tr: {
     device: 'Cihaz',
     status: 'Durum',
-    statuses: {
-      in_stock: 'Stokta',
-      sold: 'Satıldı',
-      transferred: 'Sevk edildi',
-      written_off: 'Stoktan düşüldü',
-    },
+    statuses: DISPLAY_NAMES.tr.deviceStatuses,
     filters: {
       in_stock: 'Stokta',
       sold: 'Satılan',
       all: 'Tümü',
     },
-    conditions: {
-      new: 'Sıfır',
-      used: 'İkinci el',
-      refurbished: 'Yenilenmiş',
-    },
-    types: {
-      phone: 'Telefon',
-      tablet: 'Tablet',
-      smart: 'Akıllı cihaz',
-    },
+    conditions: DISPLAY_NAMES.tr.deviceConditions,
+    types: DISPLAY_NAMES.tr.deviceTypes,
     fields: {
       imei: 'IMEI',
       imei2: 'İkinci IMEI',

@@ -1,16 +1,9 @@
+import { DISPLAY_NAMES } from '@phone-shop/domain';
 import { defineMessages } from '../define-messages';
 
 export const transactions = defineMessages({
   en: {
-    kinds: {
-      purchase: 'Purchase',
-      opening_stock: 'Opening stock',
-      transfer_in: 'Transferred in',
-      sale: 'Sale',
-      return: 'Return',
-      transfer_out: 'Transferred out',
-      write_off: 'Write-off',
-    },
+    kinds: DISPLAY_NAMES.en.transactionKinds,
     withCustomer: {
       purchase: 'Bought from {{name}}',
       sale: 'Sold to {{name}}',
@@ -30,15 +23,7 @@ export const transactions = defineMessages({
     seeReason: 'See why',
   },
   tr: {
-    kinds: {
-      purchase: 'Alış',
-      opening_stock: 'Açılış stoğu',
-      transfer_in: 'Sevkle geldi',
-      sale: 'Satış',
-      return: 'İade',
-      transfer_out: 'Sevk edildi',
-      write_off: 'Stoktan düşme',
-    },
+    kinds: DISPLAY_NAMES.tr.transactionKinds,
     withCustomer: {
       purchase: 'Alış · {{name}}',
       sale: 'Satış · {{name}}',
