@@ -9,7 +9,7 @@ import {
 } from '@phone-shop/test/factories';
 import { addStaff } from '@phone-shop/test/members';
 import { createBackup, restoreBackup } from '@phone-shop/test/simulation-backup';
-import { createTestPhone } from '@phone-shop/test/test-phone';
+import { createTestPhone, openTestPhone } from '@phone-shop/test/test-phone';
 import { createTestServer } from '@phone-shop/test/test-server';
 import { describe, expect, it, vi } from 'vitest';
 
@@ -90,6 +90,19 @@ it('replays a sale to a customer who has since been erased', async () => {
   expect(await getDevice(owner, device)).toMatchObject({ status: 'sold' });
 });
 
+it('replays a sale from a phone whose session has since ended', async () => {
+  const { owner, staff, device, staffPhone, restoreDatabase } = await createBackedUpStore();
+  await sellDevice(staffPhone, device);
+  await staffPhone.syncAll();
+  await staffPhone.client.eraseServerData();
+
+  await restoreDatabase();
+  const signedInPhone = await openTestPhone(staff, staffPhone.sqlite);
+  await signedInPhone.syncAll();
+
+  expect(await getDevice(owner, device)).toMatchObject({ status: 'sold' });
+});
+
 describe('when a sale was rejected after the backup', () => {
   async function rejectSale() {
     const store = await createBackedUpStore();
@@ -117,6 +130,20 @@ describe('when a sale was rejected after the backup', () => {
 
     await restoreDatabase();
     await staffPhone.syncAll();
+
+    expect(await getDevice(owner, device)).toMatchObject({ status: 'in_stock' });
+  });
+
+  it("does not apply it if the owner dismissed it before its author's session ended", async () => {
+    const { owner, staff, device, staffPhone, rejectedMutationId, restoreDatabase } =
+      await rejectSale();
+    await owner.runMutation('rejectedMutations.dismiss', { rejectedMutationId });
+    await staffPhone.syncAll();
+    await staffPhone.client.eraseServerData();
+
+    await restoreDatabase();
+    const signedInPhone = await openTestPhone(staff, staffPhone.sqlite);
+    await signedInPhone.syncAll();
 
     expect(await getDevice(owner, device)).toMatchObject({ status: 'in_stock' });
   });

@@ -13,7 +13,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { LocalExecutor } from './local-executor';
 import { ACCOUNT_CACHE_KEY, readCacheEntry } from './replica/cache';
 import { openReplica, readSyncedColumns } from './replica/open-replica';
-import { deleteExpiredEntries, getOutboxSummary } from './replica/outbox';
+import { deleteDismissedEntries, deleteExpiredEntries, getOutboxSummary } from './replica/outbox';
 import { listStoreStates, readMemberships } from './replica/store-state';
 import type { ReplicaDatabase } from './replica/tables';
 import type { SqliteConnection } from './sqlite/connection';
@@ -157,6 +157,7 @@ export class SyncClient {
   /** Stops syncing and erases what the server can send again. The outbox stays for the next sign-in. */
   async eraseServerData(): Promise<void> {
     await this.disconnectServer();
+    await deleteDismissedEntries(this.database);
     for (const { storeId } of await listStoreStates(this.database)) {
       await eraseStore(this.context, storeId);
     }

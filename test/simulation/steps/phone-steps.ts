@@ -140,6 +140,6 @@ export async function signOutAndIn(run: RunContext, phone: SimulatedPhone) {
   await phone.signIn();
 }
 
-export async function signInAfterExpiry(_run: RunContext, phone: SimulatedPhone) {
-  return phone.isSessionExpired() ? phone.signIn() : false;
+export async function signInAfterExpiry(run: RunContext, phone: SimulatedPhone) {
+  return phone.isSessionExpired() ? signOutAndIn(run, phone) : false;
 }

@@ -143,6 +143,15 @@ export async function requeueAfterRestore(
   });
 }
 
+/** Once the `rejectedMutation` rows are erased, `requeueAfterRestore` cannot exclude these entries. */
+export async function deleteDismissedEntries(database: ReplicaDatabase): Promise<void> {
+  await database
+    .deleteFrom('outbox')
+    .where('status', 'in', ['rejected', 'deferred'])
+    .where('id', 'in', dismissedMutationIds)
+    .execute();
+}
+
 export async function deleteExpiredEntries(database: ReplicaDatabase, now: Date): Promise<void> {
   const expiry = new Date(now.getTime() - RETENTION_MS).toISOString();
   await database

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAppStores } from '../../state/app-stores';
 
-/** Returns to sign-in when the session ends. The replica and its outbox stay for the same user. */
+/** Erases the synced data and returns to sign-in when the session ends. Unsynced work stays. */
 export function useSessionExpiry(syncClient: SyncClient): void {
   const { session } = useAppStores();
   const connectionStatus = useStore(syncClient.state, (state) => state.connectionStatus);
@@ -22,7 +22,11 @@ export function useSessionExpiry(syncClient: SyncClient): void {
     const isExpiredOffline =
       connectionStatus === 'offline' && credentials.expiresAt < now && renewedExpiry < now;
     if (connectionStatus === 'unauthorized' || isExpiredOffline) {
-      session.setState({ credentials: null, expiredEmail: credentials.email });
+      // The credentials are cleared last, so the next launch repeats an interrupted erasure.
+      syncClient
+        .eraseServerData()
+        .finally(() => session.setState({ credentials: null, expiredEmail: credentials.email }))
+        .catch(console.error);
     }
   }, [session, connectionStatus, renewedExpiry]);
 }
