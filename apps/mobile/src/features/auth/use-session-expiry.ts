@@ -28,5 +28,5 @@ export function useSessionExpiry(syncClient: SyncClient): void {
         .finally(() => session.setState({ credentials: null, expiredEmail: credentials.email }))
         .catch(console.error);
     }
-  }, [session, connectionStatus, renewedExpiry]);
+  }, [session, syncClient, connectionStatus, renewedExpiry]);
 }
