@@ -1,6 +1,7 @@
 import { createOwner } from '../../support/api-users';
 import { createCustomer, purchaseDevice } from '../../support/factories';
 import { addStaff } from '../../support/members';
+import { buildPushInput } from '../../support/push-input';
 import { getNewestDevice } from '../demo-records';
 import type { SceneContext } from '../scene';
 
@@ -60,4 +61,19 @@ export async function captureErasure(context: SceneContext) {
   await captureScreen('customer-erase', t('customers.eraseTitle'));
   await pressControl(t('customers.confirmErase'));
   await captureScreen('customer-erased', t('customers.erasedMessage'));
+}
+
+export async function captureDocumentAfterErasure({ server, openPhone }: SceneContext) {
+  const owner = await createOwner(server);
+  const customerId = await createCustomer(owner);
+  await owner.runMutation('customers.erase', { customerId });
+  const pushInput = await buildPushInput(owner, 'documents.attach', {
+    documentId: crypto.randomUUID(),
+    type: 'other',
+    mimeType: 'application/pdf',
+    customerId,
+  });
+  await owner.api.sync.push.mutate(pushInput);
+  const { t, captureScreen } = await openPhone(owner, '/needs-attention');
+  await captureScreen('customer-erased-document', t('errors.CUSTOMER_ERASED'));
 }
