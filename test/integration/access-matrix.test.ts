@@ -1,6 +1,6 @@
-import { isMutationName, PERMISSIONS, queries } from '@phone-shop/domain';
+import { isMutationName, mutations, PERMISSIONS, queries } from '@phone-shop/domain';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { apiRouter } from '../../apps/server/src/api/register-api';
+import { serverRouter } from '../../apps/server/src/api/server-router';
 import { addMember } from '../../dev/demo/add-member';
 import { createOwner, createStoreFor, signInUser } from '../support/api-users';
 import { addCashEntry } from '../support/factories';
@@ -16,10 +16,11 @@ const IGNORED_ROUTE_PATTERN = /^(HEAD|OPTIONS) | \/(dev|trpc)\//;
 const QUERY_CASES = STORE_CASES.filter(({ name }) => name in queries || name === 'sync.pull');
 
 const server = setUpSharedServer();
-const procedures = Object.entries(apiRouter._def.procedures);
+const procedures = Object.entries(serverRouter._def.procedures);
 
 it('has a case for every operation and route', () => {
   const endpointNames = [
+    ...Object.keys({ ...queries, ...mutations }),
     ...procedures.map(([name]) => name),
     ...server.routeNames.filter((name) => !IGNORED_ROUTE_PATTERN.test(name)),
   ];

@@ -1,15 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { apiRouter } from '../../apps/server/src/api/register-api';
+import { isMutationPath } from '../../apps/server/src/api/register-api';
 import { AUTHENTICATED_CASES } from './cases';
 import { callEndpoint } from './support/call-endpoint';
 import { replaceField } from './support/input-fields';
 import { createValidCall, setUpSharedServer } from './support/shared-server';
 import { dumpStoreRows, listStoredIdFields } from './support/stored-rows';
 
-const MUTATION_CASES = AUTHENTICATED_CASES.filter(
-  ({ name }) => apiRouter._def.procedures[name]?._def.type === 'mutation',
-);
+const MUTATION_CASES = AUTHENTICATED_CASES.filter(({ name }) => isMutationPath(name));
 
 const server = setUpSharedServer();
 

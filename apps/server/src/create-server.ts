@@ -1,11 +1,12 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { MAX_REQUEST_BODY_BYTES } from '@phone-shop/domain';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { sql } from 'kysely';
 import { registerErrorHandler } from './api/errors';
 import { registerApi } from './api/register-api';
+import { createSessionLoader } from './auth/session-loader';
 import type { ServerConfig } from './config';
 import { connectDatabase } from './database/connect-database';
 import { migrateDatabase } from './database/migrate-database';
@@ -35,11 +36,12 @@ export async function createServer(
   config: ServerConfig,
   services: ServerServices,
 ): Promise<Server> {
-  const database = await connectDatabase(config.databaseUrl, services.logger);
+  const { pool, database } = await connectDatabase(config.databaseUrl, services.logger);
   await migrateDatabase(database, config.databaseUrl);
   const changeListener = new ChangeListener(config.databaseUrl, services.logger);
   await changeListener.connect();
-  const context: ServerContext = { ...services, config, database, changeListener };
+  const sessionLoader = createSessionLoader(database);
+  const context = { ...services, config, pool, database, changeListener, sessionLoader };
   const jobRunner = await startJobRunner(context);
 
   const loggerInstance: FastifyBaseLogger = services.logger;
@@ -59,7 +61,11 @@ export async function createServer(
     await database.destroy();
   });
 
-  await app.register(helmet);
+  // `@fastify/helmet` would build this middleware again for every request.
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(rateLimit, { max: config.maxRequestsPerMinute, timeWindow: '1 minute' });
   await app.register(compress, {
     encodings: ['gzip'],

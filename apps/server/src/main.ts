@@ -31,7 +31,7 @@ async function runServer(): Promise<void> {
 }
 
 async function runFinishRestore(shouldRevokeSessions: boolean): Promise<void> {
-  const database = await connectDatabase(readDatabaseUrl(process.env), createLogger('warn'));
+  const { database } = await connectDatabase(readDatabaseUrl(process.env), createLogger('warn'));
   const summary = await finishRestore(database, { shouldRevokeSessions });
   await database.destroy();
   console.log(

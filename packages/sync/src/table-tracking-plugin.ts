@@ -1,4 +1,4 @@
-import type { SyncedTableName } from '@phone-shop/domain';
+import type { DerivedTables, SyncedTableName } from '@phone-shop/domain';
 import {
   OperationNodeTransformer,
   type KyselyPlugin,
@@ -10,10 +10,14 @@ import {
   type UnknownRow,
 } from 'kysely';
 
-/** For each table that triggers maintain, the synced tables whose writes change it. */
+/** For each derived table, the synced tables whose writes change it. */
 const SOURCE_TABLE_NAMES: Record<string, SyncedTableName[] | undefined> = {
+  cashTotal: ['cashMovement'],
   countTotal: ['countScan', 'device'],
-};
+  deviceModel: ['device'],
+  deviceTotal: ['device'],
+  tradeTotal: ['deviceTransaction'],
+} satisfies Record<keyof DerivedTables, SyncedTableName[]>;
 
 /** Collects the tables that statements name, so that a write invalidates only its readers. */
 export class TableTrackingPlugin extends OperationNodeTransformer implements KyselyPlugin {

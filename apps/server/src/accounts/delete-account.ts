@@ -5,7 +5,7 @@ import {
   type Membership,
   type StoreDeletionOutcome,
 } from '@phone-shop/domain';
-import type { Session } from '../auth/sessions';
+import type { Session } from '../auth/session-loader';
 import type { ServerDatabase } from '../database/tables';
 import { endMembership } from '../memberships/change-membership';
 import { listActiveMembers } from '../memberships/membership-records';

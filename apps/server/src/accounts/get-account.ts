@@ -1,5 +1,6 @@
 import type { Account } from '@phone-shop/domain';
-import { renewSession, type Session } from '../auth/sessions';
+import type { Session } from '../auth/session-loader';
+import { renewSession } from '../auth/sessions';
 import { listInvitations } from '../memberships/received-invitations';
 import type { ServerContext } from '../server-context';
 

@@ -3,11 +3,10 @@ import {
   validateInput,
   type QueryContext,
   type RequiredPermission,
-  type SyncedTableName,
 } from '@phone-shop/domain';
 import type { FastifyRequest } from 'fastify';
-import { authenticateRequest } from '../auth/sessions';
-import { getActiveMembershipOrThrow } from '../memberships/membership-records';
+import { authenticateRequest, getSessionMembershipOrThrow } from '../auth/sessions';
+import { toStoreDatabase } from '../database/tables';
 import type { ServerContext } from '../server-context';
 import { storeInputSchema } from './trpc';
 
@@ -17,9 +16,9 @@ export async function authorizeStoreRequest(
   request: FastifyRequest,
   permission: RequiredPermission,
 ): Promise<QueryContext> {
-  const { userId } = await authenticateRequest(server, request.headers.authorization);
+  const session = await authenticateRequest(server, request.headers.authorization);
   const { storeId } = validateInput(storeInputSchema, request.params);
-  const membership = await getActiveMembershipOrThrow(server.database, storeId, userId);
+  const membership = getSessionMembershipOrThrow(session, storeId);
   assertPermission(membership, permission);
-  return { database: server.database.$pickTables<SyncedTableName>(), storeId, membership };
+  return { database: toStoreDatabase(server.database), storeId, membership };
 }

@@ -1,13 +1,11 @@
-import { DomainError } from '@phone-shop/domain';
+import { DomainError, isMutationName, isQueryName } from '@phone-shop/domain';
 import { getTRPCErrorFromUnknown, type AnyTRPCProcedure } from '@trpc/server';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../server-context';
+import { callMutation, callQuery } from './call-operation';
 import { toErrorBody } from './errors';
-import { operationRouter } from './operation-router';
 import { serverRouter } from './server-router';
-import { mergeRouters, unwrapTrpcError } from './trpc';
-
-export const apiRouter = mergeRouters(serverRouter, operationRouter);
+import { unwrapTrpcError } from './trpc';
 
 interface ProcedureRoute {
   Params: { path: string };
@@ -17,9 +15,14 @@ interface ProcedureRoute {
 
 type UntypedCaller = Record<string, (input: unknown) => Promise<unknown>>;
 
+// The type of `procedures` is nested, but its value is keyed by the dotted path.
 const proceduresByPath = new Map(
-  Object.entries(apiRouter._def.procedures) as [string, AnyTRPCProcedure][],
+  Object.entries(serverRouter._def.procedures) as unknown as [string, AnyTRPCProcedure][],
 );
+
+export function isMutationPath(path: string): boolean {
+  return isMutationName(path) || proceduresByPath.get(path)?._def.type === 'mutation';
+}
 
 function parseInput({ method, query, body }: FastifyRequest<ProcedureRoute>): unknown {
   const inputJson = method === 'POST' ? body : query.input;
@@ -43,19 +46,15 @@ function createDisconnectSignal({ raw: response }: FastifyReply): AbortSignal {
 async function callProcedure(
   server: ServerContext,
   request: FastifyRequest<ProcedureRoute>,
-  signal: AbortSignal,
+  reply: FastifyReply,
 ): Promise<unknown> {
   // A batch would count as one request against the rate limit.
   if (request.query.batch) {
     throw new DomainError('INVALID_INPUT', 'Batching is not supported');
   }
   const { path } = request.params;
-  const procedure = proceduresByPath.get(path);
-  if (!procedure) {
-    throw new DomainError('NOT_FOUND', `path=${path} is not a procedure`);
-  }
   // A query may also be sent as POST, which keeps its input out of proxy logs.
-  if (procedure._def.type === 'mutation' && request.method !== 'POST') {
+  if (request.method !== 'POST' && isMutationPath(path)) {
     throw new DomainError('INVALID_INPUT', `path=${path} is a mutation and requires method=POST`);
   }
 
@@ -64,13 +63,24 @@ async function callProcedure(
     authorizationHeader: request.headers.authorization,
     clientAddress: request.ip,
   };
-  const caller = apiRouter.createCaller(context, { signal }) as unknown as UntypedCaller;
+  // A shared operation has its own schema and permission, so it needs none of tRPC's middleware.
+  if (isQueryName(path)) {
+    return callQuery(context, path, parseInput(request));
+  }
+  if (isMutationName(path)) {
+    return callMutation(context, path, parseInput(request));
+  }
+  if (!proceduresByPath.has(path)) {
+    throw new DomainError('NOT_FOUND', `path=${path} is not a procedure`);
+  }
+  const signal = createDisconnectSignal(reply);
+  const caller = serverRouter.createCaller(context, { signal }) as unknown as UntypedCaller;
   return caller[path]?.(parseInput(request));
 }
 
 /**
- * Serves the router in tRPC's HTTP format. tRPC's Fastify adapter converts each call to a fetch
- * `Request` and a streamed `Response`, which takes more CPU time than most operations.
+ * Serves every operation in tRPC's HTTP format. tRPC's Fastify adapter converts each call to a
+ * fetch `Request` and a streamed `Response`, which takes more CPU time than most operations.
  */
 export function registerApi(app: FastifyInstance, server: ServerContext): void {
   app.register((scope, _options, done) => {
@@ -87,9 +97,7 @@ export function registerApi(app: FastifyInstance, server: ServerContext): void {
       async handler(request, reply) {
         reply.header('cache-control', 'no-store');
         try {
-          return {
-            result: { data: await callProcedure(server, request, createDisconnectSignal(reply)) },
-          };
+          return { result: { data: await callProcedure(server, request, reply) } };
         } catch (cause) {
           const error = unwrapTrpcError(getTRPCErrorFromUnknown(cause));
           const body = toErrorBody(error);

@@ -9,8 +9,7 @@ import {
 import { initTRPC, type TRPCError } from '@trpc/server';
 import { getHTTPStatusCodeFromError } from '@trpc/server/http';
 import { object } from 'yup';
-import { authenticateRequest } from '../auth/sessions';
-import { createNotMemberError } from '../memberships/membership-records';
+import { authenticateRequest, getSessionMembershipOrThrow } from '../auth/sessions';
 import type { ServerContext } from '../server-context';
 import { toDomainError, toErrorBody } from './errors';
 
@@ -34,7 +33,6 @@ const trpc = initTRPC
   .create({ errorFormatter: ({ error }) => toErrorBody(unwrapTrpcError(error)) });
 
 export const createRouter = trpc.router;
-export const mergeRouters = trpc.mergeRouters;
 
 /** Adapts a yup schema to tRPC. Passed directly, the schema would cast its input. */
 export function createParser<Input>(schema: InputSchema<Input>): (value: unknown) => Input {
@@ -63,11 +61,8 @@ export const storeProcedure = signedInProcedure.use(
       throw new DomainError('INTERNAL_ERROR', `path=${path} declares no store permission`);
     }
     const { storeId } = validateInput(storeInputSchema, await getRawInput());
-    const { userId, memberships } = ctx.session;
-    const membership = memberships.find((candidate) => candidate.storeId === storeId);
-    if (!membership) {
-      throw createNotMemberError(storeId);
-    }
+    const { userId } = ctx.session;
+    const membership = getSessionMembershipOrThrow(ctx.session, storeId);
     assertPermission(membership, permission);
     return next({ ctx: { membership, access: { storeId, userId, permission } } });
   },

@@ -7,20 +7,12 @@ import {
   type Membership,
   type Timestamp,
 } from '@phone-shop/domain';
-import { sql } from 'kysely';
+import { createNotMemberError } from '../memberships/membership-records';
 import type { ServerContext } from '../server-context';
+import type { Session } from './session-loader';
 
 const DAY_MS = 24 * 60 * 60_000;
 const SESSION_LIFETIME_MS = 60 * DAY_MS;
-
-export interface Session {
-  id: string;
-  userId: string;
-  email: string;
-  expiresAt: Timestamp;
-  /** Active when the request arrived. A write checks its membership again under the store lock. */
-  memberships: (Membership & { storeId: string })[];
-}
 
 export interface Credentials {
   token: string;
@@ -89,22 +81,19 @@ export async function authenticateRequest(
   if (!token) {
     throw new DomainError('UNAUTHORIZED', 'The Authorization header has no bearer token');
   }
-  const {
-    rows: [session],
-  } = await sql<Session>`
-    select session.id, "user".id as "userId", email, "expiresAt", (
-      select coalesce(json_agg(member), '[]') from (
-        select "storeId", "userId", role, permissions from membership
-        where "userId" = "user".id and status = 'active'
-      ) as member
-    ) as memberships
-    from session join "user" using ("authId")
-    where "tokenHash" = ${hashToken(token)}
-  `.execute(server.database);
+  const session = await server.sessionLoader.load(hashToken(token));
   if (!session || session.expiresAt <= server.clock.getNow().toISOString()) {
     throw new DomainError('UNAUTHORIZED', 'The session is unknown, revoked or expired');
   }
   return session;
+}
+
+export function getSessionMembershipOrThrow(session: Session, storeId: string): Membership {
+  const membership = session.memberships.find((candidate) => candidate.storeId === storeId);
+  if (!membership) {
+    throw createNotMemberError(storeId);
+  }
+  return membership;
 }
 
 /** Extends a session that is in use, at most once a day. Returns its expiry. */

@@ -20,3 +20,8 @@ export interface ServerTables
     SyncTables {}
 
 export type ServerDatabase = Kysely<ServerTables>;
+
+/** Unlike `$pickTables`, returns the same instance, whose prepared queries are already compiled. */
+export function toStoreDatabase(database: ServerDatabase): Kysely<StoreTables> {
+  return database as unknown as Kysely<StoreTables>;
+}

@@ -1,5 +1,5 @@
 import { DomainError, type AccountInvitation } from '@phone-shop/domain';
-import type { Session } from '../auth/sessions';
+import type { Session } from '../auth/session-loader';
 import type { ServerDatabase } from '../database/tables';
 import { writeNotifications } from '../notifications/write-notifications';
 import type { ServerContext } from '../server-context';

@@ -1,7 +1,5 @@
 // Each foreign key between store rows includes "storeId", so no row can refer to another store.
 export const tradingSql = `
-  create extension if not exists pg_trgm;
-
   create domain price as bigint check (value between 1 and 1000000000);
   create domain "paymentMethod" as text check (value in ('cash', 'card', 'transfer'));
 
@@ -119,11 +117,13 @@ export const tradingSql = `
   -- A transferred device shares its label with its record in the destination store.
   create unique index on device ("labelCode") where "deletedAt" is null and status <> 'transferred';
   create unique index on device ("storeId", "labelCode") where "deletedAt" is null;
-  create index on device ("storeId", "statusChangedAt", id) where "deletedAt" is null;
-  create index on device ("storeId", status, "statusChangedAt", id) where "deletedAt" is null;
-  -- Every search scans the pending list, so it is limited to 256 kB instead of 4 MB.
-  create index on device using gin ("searchText" gin_trgm_ops, "identifierText" gin_trgm_ops)
-    with (gin_pending_list_limit = 256) where "deletedAt" is null;
+  -- A search scans these three without reading the table.
+  create index on device ("storeId", "searchText", "statusChangedAt")
+    include (id, "storageGb", status, "identifierText") where "deletedAt" is null;
+  create index on device ("storeId", "statusChangedAt", id)
+    include ("storageGb", "searchText", "identifierText") where "deletedAt" is null;
+  create index on device ("storeId", status, "statusChangedAt", id)
+    include ("storageGb", "searchText", "identifierText") where "deletedAt" is null;
 
   create table "deviceTransaction" (
     id uuid primary key,
@@ -162,8 +162,7 @@ export const tradingSql = `
     where "saleId" is not null and "deletedAt" is null;
   create index on "deviceTransaction" ("customerId", "createdAt", id)
     where "customerId" is not null;
-  create index on "deviceTransaction" ("storeId", kind, "businessDate") include ("priceKurus")
-    where "deletedAt" is null;
+  create index on "deviceTransaction" ("storeId", kind, "businessDate") where "deletedAt" is null;
 
   alter table device
     add foreign key ("storeId", "purchaseId") references "deviceTransaction" ("storeId", id)
@@ -220,6 +219,5 @@ export const tradingSql = `
   create index on "cashMovement" ("sourceId") where "sourceId" is not null;
   create index on "cashMovement" ("deviceId") where "deviceId" is not null;
   create index on "cashMovement" ("storeId", "createdAt", id);
-  create index on "cashMovement" ("storeId", "businessDate", direction, "paymentMethod")
-    include ("amountKurus") where "reversedAt" is null;
+  create index on "cashMovement" ("storeId", "businessDate") where "reversedAt" is null;
 `;

@@ -6,6 +6,7 @@ import { countsSql } from './0005-counts';
 import { accessoriesSql } from './0006-accessories';
 import { notificationsSql } from './0007-notifications';
 import { importsSql } from './0008-imports';
+import { derivedTablesSql } from './0009-derived-tables';
 
 /** Applied in name order. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0006-accessories': accessoriesSql,
   '0007-notifications': notificationsSql,
   '0008-imports': importsSql,
+  '0009-derived-tables': derivedTablesSql,
 };

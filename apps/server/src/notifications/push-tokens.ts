@@ -1,4 +1,4 @@
-import type { Session } from '../auth/sessions';
+import type { Session } from '../auth/session-loader';
 import type { ServerDatabase } from '../database/tables';
 import type { PushTokenRow } from './tables';
 

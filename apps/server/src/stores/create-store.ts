@@ -1,6 +1,6 @@
 import { normalizePhoneNumber, type StoreFields } from '@phone-shop/domain';
 import { markAccountsChanged } from '../accounts/account-changes';
-import type { Session } from '../auth/sessions';
+import type { Session } from '../auth/session-loader';
 import { getActiveMembershipOrThrow, writeMemberProfile } from '../memberships/membership-records';
 import type { ServerContext } from '../server-context';
 import { lockStore } from '../sync/store-lock';

@@ -46,7 +46,7 @@ export function applyDirectMutation(
   { storeId, userId }: Omit<StoreAccess, 'permission'>,
   mutation: DirectMutation,
 ): Promise<MutationResult> {
-  return commitWrites(server.database, {
+  return commitWrites(server.pool, {
     storeId,
     userId,
     mutationIds: [mutation.id],

@@ -1,5 +1,7 @@
 import { DomainError, type Membership, type MutationOutcome } from '@phone-shop/domain';
 import { sql } from 'kysely';
+import type pg from 'pg';
+import { runPipelinedTransaction } from '../database/pipelined-transaction';
 import type { ServerDatabase } from '../database/tables';
 import { createNotMemberError } from '../memberships/membership-records';
 import type { MembershipStatus } from '../memberships/tables';
@@ -35,7 +37,7 @@ interface QueuedRequest extends WriteRequest<unknown> {
 }
 
 /** A store has a queue only while one of its groups is running. */
-const queuesByDatabase = new WeakMap<ServerDatabase, Map<string, QueuedRequest[]>>();
+const queuesByPool = new WeakMap<pg.Pool, Map<string, QueuedRequest[]>>();
 
 /** Not part of the lock statement, whose snapshot precedes the commit of the previous lock holder. */
 async function loadGroupState(
@@ -90,15 +92,11 @@ async function applyGroup(
 }
 
 /** Settles every request after the commit. If the group fails, each request runs again alone. */
-async function commitGroup(
-  database: ServerDatabase,
-  storeId: string,
-  group: QueuedRequest[],
-): Promise<void> {
+async function commitGroup(pool: pg.Pool, storeId: string, group: QueuedRequest[]): Promise<void> {
   try {
-    const results = await database
-      .transaction()
-      .execute((transaction) => applyGroup(transaction, storeId, group));
+    const results = await runPipelinedTransaction(pool, (transaction) =>
+      applyGroup(transaction, storeId, group),
+    );
     group.forEach((request, index) => request.resolve(results[index]));
   } catch (error) {
     const isUnavailable = error instanceof DomainError && error.code === 'SERVICE_UNAVAILABLE';
@@ -107,14 +105,14 @@ async function commitGroup(
       return;
     }
     for (const request of group) {
-      await commitGroup(database, storeId, [request]);
+      await commitGroup(pool, storeId, [request]);
     }
   }
 }
 
-async function enqueueRequest(database: ServerDatabase, request: QueuedRequest): Promise<void> {
-  const queues = queuesByDatabase.get(database) ?? new Map<string, QueuedRequest[]>();
-  queuesByDatabase.set(database, queues);
+async function enqueueRequest(pool: pg.Pool, request: QueuedRequest): Promise<void> {
+  const queues = queuesByPool.get(pool) ?? new Map<string, QueuedRequest[]>();
+  queuesByPool.set(pool, queues);
   const activeQueue = queues.get(request.storeId);
   if (activeQueue) {
     activeQueue.push(request);
@@ -124,7 +122,7 @@ async function enqueueRequest(database: ServerDatabase, request: QueuedRequest):
   const queue = [request];
   queues.set(request.storeId, queue);
   while (queue.length > 0) {
-    await commitGroup(database, request.storeId, queue.splice(0, MAX_GROUP_SIZE));
+    await commitGroup(pool, request.storeId, queue.splice(0, MAX_GROUP_SIZE));
   }
   queues.delete(request.storeId);
 }
@@ -134,10 +132,10 @@ async function enqueueRequest(database: ServerDatabase, request: QueuedRequest):
  * next one, so they take one lock, one connection and one commit.
  */
 export function commitWrites<Result>(
-  database: ServerDatabase,
+  pool: pg.Pool,
   request: WriteRequest<Result>,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
-    void enqueueRequest(database, { ...request, resolve, reject });
+    void enqueueRequest(pool, { ...request, resolve, reject });
   });
 }

@@ -1,5 +1,6 @@
-import type { MutationOutcome } from '@phone-shop/domain';
+import { prepareQuery, type MutationOutcome } from '@phone-shop/domain';
 import { sql, type Expression } from 'kysely';
+import type { ServerTables } from '../database/tables';
 import type { StoreLock } from './store-lock';
 
 /** Builds an expression for the saved outcomes of `mutationIds`, as a JSON array. */
@@ -23,18 +24,28 @@ export function selectOutcomes(
   )`;
 }
 
+// One JSON parameter keeps the statement prepared for any number of outcomes.
+const insertOutcomes = prepareQuery<
+  { storeId: string; outcomesJson: string },
+  unknown,
+  ServerTables
+>((database, { storeId, outcomesJson }) => {
+  const rows = sql`
+      select ${storeId}, "mutationId", result::text, "errorCode"
+      from json_to_recordset(${outcomesJson})
+        as outcome ("mutationId" uuid, result json, "errorCode" text)
+    `;
+  return database
+    .insertInto('mutationOutcome')
+    .columns(['storeId', 'id', 'resultJson', 'errorCode'])
+    .expression(rows);
+});
+
 export async function saveOutcomes(
   { transaction, storeId }: StoreLock,
   outcomes: MutationOutcome[],
 ): Promise<void> {
-  if (outcomes.length === 0) {
-    return;
+  if (outcomes.length > 0) {
+    await insertOutcomes(transaction, { storeId, outcomesJson: JSON.stringify(outcomes) });
   }
-  // One JSON parameter keeps the statement prepared for any number of outcomes.
-  await sql`
-    insert into "mutationOutcome" ("storeId", id, "resultJson", "errorCode")
-    select ${storeId}, "mutationId", result::text, "errorCode"
-    from json_to_recordset(${JSON.stringify(outcomes)})
-      as outcome ("mutationId" uuid, result json, "errorCode" text)
-  `.execute(transaction);
 }

@@ -11,7 +11,7 @@ import {
   type QueuedMutation,
 } from '@phone-shop/domain';
 import { sql } from 'kysely';
-import type { Session } from '../auth/sessions';
+import type { Session } from '../auth/session-loader';
 import { writeNotifications } from '../notifications/write-notifications';
 import type { ServerContext } from '../server-context';
 import { commitWrites, type WriteScope } from './group-commit';
@@ -139,7 +139,7 @@ export async function pushMutations(
   request: PushRequest,
 ): Promise<PushResponse> {
   function commitPush(applyMutation: ApplyMutation): Promise<PushResponse> {
-    return commitWrites(server.database, {
+    return commitWrites(server.pool, {
       storeId: request.storeId,
       userId: session.userId,
       originSessionId: session.id,

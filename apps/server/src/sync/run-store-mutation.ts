@@ -6,8 +6,8 @@ import {
   type MutationContext,
   type QueuedMutation,
   type RequiredPermission,
-  type SyncedTableName,
 } from '@phone-shop/domain';
+import { toStoreDatabase } from '../database/tables';
 import { getActiveMembershipOrThrow } from '../memberships/membership-records';
 import { writeNotifications } from '../notifications/write-notifications';
 import type { ServerContext } from '../server-context';
@@ -37,7 +37,7 @@ export function createMutationContext(
   const events: DomainEvent[] = [];
   return {
     ...lock,
-    database: lock.transaction.$pickTables<SyncedTableName>(),
+    database: toStoreDatabase(lock.transaction),
     membership,
     mutationId: mutation?.id ?? randomUUID(),
     // A time in the future comes from a phone whose clock is ahead, and is clamped.

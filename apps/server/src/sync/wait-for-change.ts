@@ -4,7 +4,7 @@ import {
   type WaitForChangeRequest,
   type WaitForChangeResponse,
 } from '@phone-shop/domain';
-import type { Session } from '../auth/sessions';
+import type { Session } from '../auth/session-loader';
 import type { ServerContext } from '../server-context';
 
 async function findChanges(

@@ -1,5 +1,6 @@
 import { getCreationColumns } from '../operations/context';
 import { defineMutation } from '../operations/define-operation';
+import { insertRow } from '../operations/rows';
 import { idSchema } from '../operations/schemas';
 import { deriveId } from '../operations/synced-row';
 import { getManualCostColumns } from './accessory-cost';
@@ -27,19 +28,16 @@ export const createAccessory = defineMutation({
     const textColumns = getAccessoryTextColumns(fields.name, fields.sku ?? null);
     await assertSkuAvailable(context, accessoryId, textColumns.sku);
 
-    await context.database
-      .insertInto('accessory')
-      .values({
-        ...getCreationColumns(context),
-        ...getManualCostColumns(context, costPriceKurus),
-        ...textColumns,
-        id: accessoryId,
-        quantity: 0,
-        salePriceKurus: fields.salePriceKurus,
-        lowStockThreshold: fields.lowStockThreshold ?? DEFAULT_LOW_STOCK_THRESHOLD,
-        lastActivityAt: context.occurredAt,
-      })
-      .execute();
+    await insertRow(context, 'accessory', {
+      ...getCreationColumns(context),
+      ...getManualCostColumns(context, costPriceKurus),
+      ...textColumns,
+      id: accessoryId,
+      quantity: 0,
+      salePriceKurus: fields.salePriceKurus,
+      lowStockThreshold: fields.lowStockThreshold ?? DEFAULT_LOW_STOCK_THRESHOLD,
+      lastActivityAt: context.occurredAt,
+    });
     if (openingQuantity > 0) {
       await recordMovement(context, await getAccessoryOrThrow(context, accessoryId), {
         id: deriveId(accessoryId, 'opening-stock'),

@@ -1,13 +1,16 @@
 import { sql, type Expression } from 'kysely';
-import type { MutationContext, QueryContext } from '../operations/context';
+import type { MutationContext, Operand, StoreScope } from '../operations/context';
 import type { AliasRow } from './tables';
 
 /** Builds an expression for the target of `id` if it is an alias, and otherwise for `id` itself. */
-export function resolveAlias(context: QueryContext, id: string): Expression<string> {
-  const targetId = context.database
+export function resolveAlias(
+  { database, storeId }: StoreScope,
+  id: Operand<string>,
+): Expression<string> {
+  const targetId = database
     .selectFrom('alias')
     .select('alias.targetId')
-    .where('alias.storeId', '=', context.storeId)
+    .where('alias.storeId', '=', storeId)
     .where('alias.id', '=', id);
   return sql<string>`coalesce(${targetId}, ${id})`;
 }

@@ -1,4 +1,5 @@
 import { getCreationColumns, type MutationContext } from '../operations/context';
+import { insertRow } from '../operations/rows';
 import { deriveId } from '../operations/synced-row';
 import type { AuditChange, AuditEntryRow, AuditRecordType, AuditValue } from './tables';
 
@@ -16,16 +17,13 @@ async function insertAuditEntry(
   changes: AuditChange[],
 ): Promise<string> {
   const id = deriveId(context.mutationId, `audit/${record.recordId}`);
-  await context.database
-    .insertInto('auditEntry')
-    .values({
-      ...getCreationColumns(context),
-      ...record,
-      id,
-      action,
-      changesJson: JSON.stringify(changes),
-    })
-    .execute();
+  await insertRow(context, 'auditEntry', {
+    ...getCreationColumns(context),
+    ...record,
+    id,
+    action,
+    changesJson: JSON.stringify(changes),
+  });
   return id;
 }
 

@@ -1,6 +1,6 @@
 import { DomainError } from '../errors';
 import { getCreationColumns, type MutationContext } from '../operations/context';
-import { requireRow } from '../operations/rows';
+import { insertRow, requireRow } from '../operations/rows';
 import { getBusinessDate } from '../values/period';
 import type { CashMovementRow } from './tables';
 import { buildCashVisibilityCondition } from './visibility';
@@ -12,15 +12,12 @@ export async function insertCashMovement(
   context: MutationContext,
   movement: NewCashMovement,
 ): Promise<void> {
-  await context.database
-    .insertInto('cashMovement')
-    .values({
-      ...getCreationColumns(context),
-      ...movement,
-      paymentMethod: movement.paymentMethod ?? 'cash',
-      businessDate: getBusinessDate(movement.createdAt ?? context.occurredAt),
-    })
-    .execute();
+  await insertRow(context, 'cashMovement', {
+    ...getCreationColumns(context),
+    ...movement,
+    paymentMethod: movement.paymentMethod ?? 'cash',
+    businessDate: getBusinessDate(movement.createdAt ?? context.occurredAt),
+  });
 }
 
 export async function reverseCashMovements(

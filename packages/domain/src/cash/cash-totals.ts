@@ -1,5 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
+import { includeDerivedTables } from '../derived-tables';
 import type { QueryContext } from '../operations/context';
+import { prepareQuery, type PreparedQuery } from '../operations/prepare-query';
 import { sumAmounts } from '../values/money';
 import type { Period, PlainDate } from '../values/period';
 import type { CashDirection, PaymentMethod } from './tables';
@@ -16,6 +18,13 @@ export interface CashSummary extends CashTotals {
   byDate: Record<PlainDate, CashTotals>;
 }
 
+export interface StorePeriod extends Period {
+  storeId: string;
+}
+
+type GroupColumn = 'businessDate' | 'paymentMethod';
+type CashGroup = Omit<CashTotals, 'netKurus'> & { groupKey: string };
+
 export function createCashTotals(incomeKurus: number, expenseKurus: number): CashTotals {
   return { incomeKurus, expenseKurus, netKurus: incomeKurus - expenseKurus };
 }
@@ -31,25 +40,35 @@ function selectDirectionTotal(direction: CashDirection): RawBuilder<number> {
   return sql`coalesce(sum("amountKurus") filter (where direction = ${sql.lit(direction)}), 0)`;
 }
 
+function prepareGroupQuery(groupColumn: GroupColumn): PreparedQuery<StorePeriod, CashGroup> {
+  return prepareQuery((database, { storeId, startDate, endDate }) =>
+    includeDerivedTables(database)
+      .selectFrom('cashTotal')
+      .select([
+        `${groupColumn} as groupKey`,
+        selectDirectionTotal('in').as('incomeKurus'),
+        selectDirectionTotal('out').as('expenseKurus'),
+      ])
+      .where('storeId', '=', storeId)
+      .where('businessDate', '>=', startDate)
+      .where('businessDate', '<', endDate)
+      .where('amountKurus', '>', 0)
+      .groupBy(groupColumn),
+  );
+}
+
+const GROUP_QUERIES = {
+  businessDate: prepareGroupQuery('businessDate'),
+  paymentMethod: prepareGroupQuery('paymentMethod'),
+};
+
 /** Returns the period's totals for each value of `groupColumn` that has a movement. */
 export async function groupCashTotals(
-  context: QueryContext,
+  { database, storeId }: QueryContext,
   period: Period,
-  groupColumn: 'businessDate' | 'paymentMethod',
+  groupColumn: GroupColumn,
 ): Promise<Record<string, CashTotals>> {
-  const groups = await context.database
-    .selectFrom('cashMovement')
-    .select([
-      `${groupColumn} as groupKey`,
-      selectDirectionTotal('in').as('incomeKurus'),
-      selectDirectionTotal('out').as('expenseKurus'),
-    ])
-    .where('storeId', '=', context.storeId)
-    .where('businessDate', '>=', period.startDate)
-    .where('businessDate', '<', period.endDate)
-    .where('reversedAt', 'is', null)
-    .groupBy(groupColumn)
-    .execute();
+  const groups = await GROUP_QUERIES[groupColumn](database, { ...period, storeId });
   return Object.fromEntries(
     groups.map(({ groupKey, incomeKurus, expenseKurus }) => [
       groupKey,

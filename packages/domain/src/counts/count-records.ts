@@ -2,7 +2,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { object } from 'yup';
 import { resolveAlias } from '../aliases/aliases';
 import { DomainError } from '../errors';
-import type { QueryContext } from '../operations/context';
+import type { QueryContext, StoreScope } from '../operations/context';
 import { requireRow } from '../operations/rows';
 import { idSchema } from '../operations/schemas';
 import type { StoreTables } from '../tables';
@@ -11,12 +11,11 @@ import { ACTIVE_COUNT_STATUSES, type CountScanRow, type StockCountRow } from './
 export const countInputSchema = object({ countId: idSchema.required() }).exact();
 export const scanInputSchema = object({ scanId: idSchema.required() }).exact();
 
-export function selectCounts(
-  context: QueryContext,
-): SelectQueryBuilder<StoreTables, 'stockCount', object> {
-  return context.database
-    .selectFrom('stockCount')
-    .where('stockCount.storeId', '=', context.storeId);
+export function selectCounts({
+  database,
+  storeId,
+}: StoreScope): SelectQueryBuilder<StoreTables, 'stockCount', object> {
+  return database.selectFrom('stockCount').where('stockCount.storeId', '=', storeId);
 }
 
 /** `countId` may be an alias, so callers use the id of the returned row. */

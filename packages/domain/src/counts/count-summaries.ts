@@ -1,6 +1,7 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { object } from 'yup';
 import { resolveAlias } from '../aliases/aliases';
+import { includeDerivedTables, type CountTotalRow } from '../derived-tables';
 import { selectMemberName } from '../memberships/select-member-name';
 import type { QueryContext } from '../operations/context';
 import { defineQuery } from '../operations/define-operation';
@@ -10,12 +11,7 @@ import { emptyInputSchema } from '../operations/schemas';
 import type { StoreTables } from '../tables';
 import type { Timestamp } from '../values/period';
 import { countInputSchema, selectCounts } from './count-records';
-import {
-  ACTIVE_COUNT_STATUSES,
-  type CountTotalRow,
-  type ScanResult,
-  type StockCountRow,
-} from './tables';
+import { ACTIVE_COUNT_STATUSES, type ScanResult, type StockCountRow } from './tables';
 
 interface CountDetails extends StockCountRow {
   createdByName: string | null;
@@ -64,8 +60,7 @@ async function addTotals(context: QueryContext, counts: CountDetails[]): Promise
     return [];
   }
   const countIds = counts.map(({ id }) => id);
-  const totals = await context.database
-    .$extendTables<{ countTotal: CountTotalRow }>()
+  const totals = await includeDerivedTables(context.database)
     .selectFrom('countTotal')
     .selectAll()
     .where('countId', 'in', countIds)

@@ -3,10 +3,11 @@ import { object, string } from 'yup';
 import { resolveAlias } from '../aliases/aliases';
 import { getCreationColumns, type MutationContext } from '../operations/context';
 import { defineMutation } from '../operations/define-operation';
+import { prepareQuery } from '../operations/prepare-query';
 import { updateRow } from '../operations/rows';
 import { idSchema } from '../operations/schemas';
 import { deriveId } from '../operations/synced-row';
-import { classifyCode, type Classification } from './classify-code';
+import { classifyCode } from './classify-code';
 import { getCountOrThrow, selectCounts } from './count-records';
 import { MAX_SCANNED_CODE_LENGTH } from './scanned-code';
 import {
@@ -24,35 +25,33 @@ interface InsertedScan extends Pick<CountScanRow, 'countId' | 'result'> {
  * Resolves the count, detects a duplicate and inserts the scan in one statement. Inserts nothing
  * unless the count is active, or was finished after the scan was made.
  */
-function insertScan(
-  context: MutationContext,
-  { scanId, countId }: { scanId: string; countId: string },
-  { result, ...columns }: Classification,
-): Promise<InsertedScan | undefined> {
-  const values = { ...getCreationColumns(context), ...columns, id: scanId };
-  const columnNames = Object.keys(values) as (keyof typeof values)[];
-  const storedResult = sql<ScanResult>`case when exists (
-    select 1 from "countScan"
-    where "countId" = "stockCount"."id" and "matchKey" = ${columns.matchKey} and "deletedAt" is null
-  ) then 'duplicate' else ${result} end`;
-  const newRow = selectCounts(context)
-    .select(columnNames.map((name) => sql.val(values[name]).as(name)))
-    .select(['stockCount.id as countId', storedResult.as('result')])
-    .where('stockCount.id', '=', resolveAlias(context, countId))
-    .where((builder) =>
-      builder('status', 'in', ACTIVE_COUNT_STATUSES).or('finishedAt', '>=', context.occurredAt),
-    );
-  const countStatus = selectCounts(context)
-    .select('status')
-    .where('stockCount.id', '=', sql.ref<string>('countScan.countId'));
+const insertScan = prepareQuery<Omit<CountScanRow, 'deletedAt'>, InsertedScan>(
+  (database, { countId, result, ...columns }) => {
+    const scope = { database, storeId: columns.storeId };
+    const columnNames = Object.keys(columns) as (keyof typeof columns)[];
+    const storedResult = sql<ScanResult>`case when exists (
+      select 1 from "countScan"
+      where "countId" = "stockCount"."id" and "matchKey" = ${columns.matchKey}
+        and "deletedAt" is null
+    ) then 'duplicate' else ${result} end`;
+    const newRow = selectCounts(scope)
+      .select(columnNames.map((name) => sql`${columns[name]}`.as(name)))
+      .select(['stockCount.id as countId', storedResult.as('result')])
+      .where('stockCount.id', '=', resolveAlias(scope, countId))
+      .where((builder) =>
+        builder('status', 'in', ACTIVE_COUNT_STATUSES).or('finishedAt', '>=', columns.createdAt),
+      );
+    const countStatus = selectCounts(scope)
+      .select('status')
+      .where('stockCount.id', '=', sql.ref<string>('countScan.countId'));
 
-  return context.database
-    .insertInto('countScan')
-    .columns([...columnNames, 'countId', 'result'])
-    .expression(newRow)
-    .returning(['countId', 'result', countStatus.as('countStatus')])
-    .executeTakeFirst();
-}
+    return database
+      .insertInto('countScan')
+      .columns([...columnNames, 'countId', 'result'])
+      .expression(newRow)
+      .returning(['countId', 'result', countStatus.as('countStatus')]);
+  },
+);
 
 async function removeMissingDevice(
   context: MutationContext,
@@ -88,7 +87,12 @@ export const recordScan = defineMutation({
     input,
   ): Promise<{ scanId: string; result: ScanResult | 'count_ended' }> {
     const classification = await classifyCode(context, input.countId, input.code);
-    const scan = await insertScan(context, input, classification);
+    const [scan] = await insertScan(context.database, {
+      ...getCreationColumns(context),
+      ...classification,
+      id: input.scanId,
+      countId: input.countId,
+    });
     if (!scan) {
       // An error here would list every scan of an offline phone under "Needs attention".
       await getCountOrThrow(context, input.countId);

@@ -103,7 +103,7 @@ function fetchRemainingDevices(
     .where('deletedAt', 'is', null)
     .where(buildNotCountedCondition(count.id));
   if (request.search) {
-    query = query.where(buildDeviceSearchCondition(request.search));
+    query = query.where(buildDeviceSearchCondition(context.storeId, request.search));
   }
   return fetchPage(query, { table: 'device', timestampColumn: 'statusChangedAt' }, request);
 }

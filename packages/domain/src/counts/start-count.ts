@@ -3,6 +3,7 @@ import { insertAlias, resolveAlias } from '../aliases/aliases';
 import { DomainError } from '../errors';
 import { getCreationColumns, type QueryContext } from '../operations/context';
 import { defineMutation } from '../operations/define-operation';
+import { insertRow } from '../operations/rows';
 import { idSchema } from '../operations/schemas';
 import { selectCounts } from './count-records';
 import { ACTIVE_COUNT_STATUSES } from './tables';
@@ -40,16 +41,13 @@ export const startCount = defineMutation({
       return { countId: activeCount.id };
     }
 
-    await context.database
-      .insertInto('stockCount')
-      .values({
-        ...getCreationColumns(context),
-        id: countId,
-        status: 'open',
-        notCountedCount: 0,
-        notCountedValueKurus: 0,
-      })
-      .execute();
+    await insertRow(context, 'stockCount', {
+      ...getCreationColumns(context),
+      id: countId,
+      status: 'open',
+      notCountedCount: 0,
+      notCountedValueKurus: 0,
+    });
     return { countId };
   },
 });

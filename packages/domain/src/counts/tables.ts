@@ -45,12 +45,3 @@ export interface CountTables {
   countScan: CountScanRow;
   countMissingDevice: CountMissingDeviceRow;
 }
-
-/** The totals of `countScan`: a view in PostgreSQL, and a trigger-maintained table in the replica. */
-export interface CountTotalRow {
-  countId: string;
-  result: ScanResult;
-  scanCount: number;
-  /** The number of those scans whose device is in stock now. */
-  inStockCount: number;
-}

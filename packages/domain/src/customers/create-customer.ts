@@ -1,5 +1,6 @@
 import { getCreationColumns } from '../operations/context';
 import { defineMutation } from '../operations/define-operation';
+import { insertRow } from '../operations/rows';
 import { idSchema } from '../operations/schemas';
 import { customerFieldsSchema, getContactColumns, getNationalIdColumns } from './customer-columns';
 
@@ -8,16 +9,13 @@ export const createCustomer = defineMutation({
   input: customerFieldsSchema.shape({ customerId: idSchema.required() }),
 
   async applyMutation(context, { customerId, ...fields }) {
-    await context.database
-      .insertInto('customer')
-      .values({
-        ...getCreationColumns(context),
-        ...getContactColumns(fields),
-        ...getNationalIdColumns(fields.nationalId ?? null),
-        id: customerId,
-        note: fields.note,
-      })
-      .execute();
+    await insertRow(context, 'customer', {
+      ...getCreationColumns(context),
+      ...getContactColumns(fields),
+      ...getNationalIdColumns(fields.nationalId ?? null),
+      id: customerId,
+      note: fields.note,
+    });
     return { customerId };
   },
 });

@@ -1,34 +1,47 @@
 import { object } from 'yup';
-import { groupCashTotals, sumCashTotals } from '../cash/cash-totals';
+import { groupCashTotals, sumCashTotals, type StorePeriod } from '../cash/cash-totals';
+import { includeDerivedTables } from '../derived-tables';
 import { defineQuery } from '../operations/define-operation';
+import { prepareQuery } from '../operations/prepare-query';
 import { periodSchema } from '../operations/schemas';
+import type { TransactionKind } from '../transactions/tables';
 
-const EMPTY_GROUP = { transactionCount: 0, totalKurus: 0 };
+interface TradeTotals {
+  kind: TransactionKind;
+  transactionCount: number;
+  totalKurus: number;
+}
+
+const EMPTY_TOTALS = { transactionCount: 0, totalKurus: 0 };
+
+const queryTradeTotals = prepareQuery<StorePeriod, TradeTotals>(
+  (database, { storeId, startDate, endDate }) =>
+    includeDerivedTables(database)
+      .selectFrom('tradeTotal')
+      .select(({ fn }) => [
+        'kind',
+        fn.sum<number>('transactionCount').as('transactionCount'),
+        fn.sum<number>('priceKurus').as('totalKurus'),
+      ])
+      .where('storeId', '=', storeId)
+      .where('businessDate', '>=', startDate)
+      .where('businessDate', '<', endDate)
+      .groupBy('kind'),
+);
 
 export const getDashboardSummary = defineQuery({
   permission: 'viewFinance',
   input: object({ period: periodSchema.required() }).exact(),
 
   async runQuery(context, { period }) {
-    const cashByDate = await groupCashTotals(context, period, 'businessDate');
-    const groups = await context.database
-      .selectFrom('deviceTransaction')
-      .select(({ fn }) => [
-        'kind',
-        fn.countAll<number>().as('transactionCount'),
-        fn.sum<number>('priceKurus').as('totalKurus'),
-      ])
-      .where('storeId', '=', context.storeId)
-      .where('kind', 'in', ['purchase', 'sale', 'return'])
-      .where('businessDate', '>=', period.startDate)
-      .where('businessDate', '<', period.endDate)
-      .where('deletedAt', 'is', null)
-      .groupBy('kind')
-      .execute();
+    const [cashByDate, tradeTotals] = await Promise.all([
+      groupCashTotals(context, period, 'businessDate'),
+      queryTradeTotals(context.database, { ...period, storeId: context.storeId }),
+    ]);
 
-    const purchases = groups.find(({ kind }) => kind === 'purchase') ?? EMPTY_GROUP;
-    const sales = groups.find(({ kind }) => kind === 'sale') ?? EMPTY_GROUP;
-    const returns = groups.find(({ kind }) => kind === 'return') ?? EMPTY_GROUP;
+    const purchases = tradeTotals.find(({ kind }) => kind === 'purchase') ?? EMPTY_TOTALS;
+    const sales = tradeTotals.find(({ kind }) => kind === 'sale') ?? EMPTY_TOTALS;
+    const returns = tradeTotals.find(({ kind }) => kind === 'return') ?? EMPTY_TOTALS;
     return {
       purchaseCount: purchases.transactionCount,
       purchaseTotalKurus: purchases.totalKurus,

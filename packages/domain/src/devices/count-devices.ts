@@ -1,3 +1,4 @@
+import { includeDerivedTables } from '../derived-tables';
 import { defineQuery } from '../operations/define-operation';
 import { emptyInputSchema } from '../operations/schemas';
 
@@ -6,11 +7,10 @@ export const countDevices = defineQuery({
   input: emptyInputSchema,
 
   async runQuery(context) {
-    const groups = await context.database
-      .selectFrom('device')
-      .select(({ fn }) => ['status', fn.countAll<number>().as('deviceCount')])
+    const groups = await includeDerivedTables(context.database)
+      .selectFrom('deviceTotal')
+      .select(({ fn }) => ['status', fn.sum<number>('deviceCount').as('deviceCount')])
       .where('storeId', '=', context.storeId)
-      .where('deletedAt', 'is', null)
       .groupBy('status')
       .execute();
 

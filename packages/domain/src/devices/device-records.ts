@@ -1,31 +1,60 @@
 import type { SelectQueryBuilder } from 'kysely';
 import { resolveAlias } from '../aliases/aliases';
 import { DomainError } from '../errors';
-import type { QueryContext } from '../operations/context';
+import type { Operand, QueryContext, StoreScope } from '../operations/context';
+import { prepareQuery } from '../operations/prepare-query';
 import { requireRow } from '../operations/rows';
 import type { StoreTables } from '../tables';
 import { parseDeviceCode } from '../values/device-code';
-import { listIdentifiers, type DeviceIdentifiers } from './device-text';
+import type { DeviceIdentifiers } from './device-text';
 import type { DeviceRow } from './tables';
 
 type DeviceQuery = SelectQueryBuilder<StoreTables, 'device', DeviceRow>;
 
-function selectDevices(context: QueryContext): DeviceQuery {
-  return context.database
+function selectDevices({ database, storeId }: StoreScope): DeviceQuery {
+  return database
     .selectFrom('device')
     .selectAll()
-    .where('storeId', '=', context.storeId)
+    .where('storeId', '=', storeId)
     .where('deletedAt', 'is', null);
 }
 
+// A union, unlike OR, makes both query planners use the index of each column.
+function selectByIdentifiers(
+  scope: StoreScope,
+  identifiers: Operand<string | null>[],
+): DeviceQuery {
+  const devices = selectDevices(scope);
+  return devices
+    .where('imei', 'in', identifiers)
+    .union(devices.where('imei2', 'in', identifiers))
+    .union(devices.where('serial', 'in', identifiers));
+}
+
+const queryDeviceById = prepareQuery<Pick<DeviceRow, 'storeId' | 'id'>, DeviceRow>(
+  (database, { storeId, id }) =>
+    selectDevices({ database, storeId }).where('id', '=', resolveAlias({ database, storeId }, id)),
+);
+
+const queryDeviceByLabelCode = prepareQuery<Pick<DeviceRow, 'storeId' | 'labelCode'>, DeviceRow>(
+  (database, { storeId, labelCode }) =>
+    selectDevices({ database, storeId }).where('labelCode', '=', labelCode),
+);
+
+const queryMatchingDevices = prepareQuery<
+  Pick<DeviceRow, 'storeId' | 'imei' | 'imei2' | 'serial'>,
+  DeviceRow
+>((database, { storeId, imei, imei2, serial }) =>
+  selectByIdentifiers({ database, storeId }, [imei, imei2, serial]),
+);
+
 /** `deviceId` may be an alias, so callers use the id of the returned row. */
-export function findDevice(
-  context: QueryContext,
+export async function findDevice(
+  { database, storeId }: QueryContext,
   deviceId: string,
 ): Promise<DeviceRow | undefined> {
-  return selectDevices(context)
-    .where('id', '=', resolveAlias(context, deviceId))
-    .executeTakeFirst();
+  const [device] = await queryDeviceById(database, { storeId, id: deviceId });
+  return device;
 }
 
 export async function getDeviceOrThrow(
@@ -51,31 +80,35 @@ export async function getStockedDeviceOrThrow(
   return device;
 }
 
-// A union, unlike OR, makes both query planners use the index of each column.
+/** Finds the devices that have one of these identifiers in any of their identifier columns. */
+export function findMatchingDevices(
+  { database, storeId }: QueryContext,
+  { imei = null, imei2 = null, serial = null }: DeviceIdentifiers,
+): Promise<DeviceRow[]> {
+  return queryMatchingDevices(database, { storeId, imei, imei2, serial });
+}
+
+/** As `findMatchingDevices`, for any number of identifiers. */
 export function findDevicesByIdentifiers(
   context: QueryContext,
   identifiers: string[],
 ): Promise<DeviceRow[]> {
-  const devices = selectDevices(context);
-  return devices
-    .where('imei', 'in', identifiers)
-    .union(devices.where('imei2', 'in', identifiers))
-    .union(devices.where('serial', 'in', identifiers))
-    .execute();
+  return selectByIdentifiers(context, identifiers).execute();
 }
 
 async function findDeviceByLabelCode(
   context: QueryContext,
   labelCode: string,
 ): Promise<DeviceRow | undefined> {
-  const device = await selectDevices(context).where('labelCode', '=', labelCode).executeTakeFirst();
+  const { database, storeId } = context;
+  const [device] = await queryDeviceByLabelCode(database, { storeId, labelCode });
   if (device) {
     return device;
   }
-  const alias = await context.database
+  const alias = await database
     .selectFrom('alias')
     .select('targetId')
-    .where('storeId', '=', context.storeId)
+    .where('storeId', '=', storeId)
     .where('labelCode', '=', labelCode)
     .executeTakeFirst();
   return alias && findDevice(context, alias.targetId);
@@ -104,7 +137,7 @@ export async function findDeviceByCode(
     case 'label':
       return findDeviceByLabelCode(context, code.labelCode);
     case 'imei':
-      return (await findDevicesByIdentifiers(context, listIdentifiers(code)))[0];
+      return (await findMatchingDevices(context, code))[0];
     case 'serial':
       return findDeviceBySerial(context, code.serial);
     case undefined:

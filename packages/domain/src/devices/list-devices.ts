@@ -1,9 +1,33 @@
+import { expressionBuilder } from 'kysely';
 import { object, string } from 'yup';
 import { defineQuery } from '../operations/define-operation';
-import { fetchPage, pageFields } from '../operations/pagination';
+import { fetchPage, limitToPage, pageFields } from '../operations/pagination';
 import { searchSchema, timestampSchema } from '../operations/schemas';
+import type { StoreTables } from '../tables';
 import { buildDeviceSearchCondition } from './search-condition';
 import { DEVICE_STATUSES } from './tables';
+
+const SORT_KEY = { table: 'device', timestampColumn: 'statusChangedAt' } as const;
+const LIST_COLUMNS = [
+  'id',
+  'version',
+  'type',
+  'brand',
+  'modelText',
+  'colour',
+  'storageGb',
+  'imei',
+  'serial',
+  'status',
+  'statusChangedAt',
+  'stockedAt',
+  'listPriceKurus',
+] as const;
+const SALE_PRICE = expressionBuilder<StoreTables, 'device'>()
+  .selectFrom('deviceTransaction as sale')
+  .select('sale.priceKurus')
+  .whereRef('sale.id', '=', 'device.saleId')
+  .as('salePriceKurus');
 
 export const listDevices = defineQuery({
   permission: 'member',
@@ -16,44 +40,22 @@ export const listDevices = defineQuery({
   }).exact(),
 
   runQuery(context, { status, search, stockedSince, stockedBefore, ...pageRequest }) {
-    let query = context.database
-      .selectFrom('device')
-      .select([
-        'id',
-        'version',
-        'type',
-        'brand',
-        'modelText',
-        'colour',
-        'storageGb',
-        'imei',
-        'serial',
-        'status',
-        'statusChangedAt',
-        'stockedAt',
-        'listPriceKurus',
-      ])
-      .select((builder) =>
-        builder
-          .selectFrom('deviceTransaction as sale')
-          .select('sale.priceKurus')
-          .whereRef('sale.id', '=', 'device.saleId')
-          .as('salePriceKurus'),
-      )
-      .where('storeId', '=', context.storeId)
-      .where('deletedAt', 'is', null);
+    const allDevices = context.database.selectFrom('device');
+    let devices = allDevices.where('storeId', '=', context.storeId).where('deletedAt', 'is', null);
     if (status) {
-      query = query.where('status', '=', status);
-    }
-    if (search) {
-      query = query.where(buildDeviceSearchCondition(search));
+      devices = devices.where('status', '=', status);
     }
     if (stockedSince) {
-      query = query.where('stockedAt', '>=', stockedSince);
+      devices = devices.where('stockedAt', '>=', stockedSince);
     }
     if (stockedBefore) {
-      query = query.where('stockedAt', '<', stockedBefore);
+      devices = devices.where('stockedAt', '<', stockedBefore);
     }
-    return fetchPage(query, { table: 'device', timestampColumn: 'statusChangedAt' }, pageRequest);
+    if (search) {
+      // The ids come from an index alone, so only the rows of the page are read from the table.
+      const ids = devices.select('id').where(buildDeviceSearchCondition(context.storeId, search));
+      devices = allDevices.where('id', 'in', limitToPage(ids, SORT_KEY, pageRequest));
+    }
+    return fetchPage(devices.select(LIST_COLUMNS).select(SALE_PRICE), SORT_KEY, pageRequest);
   },
 });

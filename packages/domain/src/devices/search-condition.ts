@@ -1,4 +1,4 @@
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type { StoreTables } from '../tables';
 import { stripImeiFormatting } from '../values/identifiers';
 import { buildContainsCondition, splitSearchWords } from '../values/search-text';
@@ -7,15 +7,35 @@ const MIN_IDENTIFIER_FRAGMENT_LENGTH = 4;
 
 const builder = expressionBuilder<StoreTables, 'device'>();
 
+/** A number without a unit is a storage size only if it is a power of two. */
 function parseStorageWord(word: string): number | null {
   const match = /^(\d{1,4})(gb|tb)?$/.exec(word);
-  return match && Number(match[1]) * (match[2] === 'tb' ? 1024 : 1);
+  if (!match) {
+    return null;
+  }
+  const [, digits, unit] = match;
+  const storageGb = Number(digits) * (unit === 'tb' ? 1024 : 1);
+  return unit || Number.isInteger(Math.log2(storageGb)) ? storageGb : null;
 }
 
-function buildWordCondition(word: string, isOnlyWord: boolean): Expression<SqlBool> {
-  const conditions = [buildContainsCondition('device.searchText', word)];
-  // In "iphone 13", the 13 is part of the model and must not match every IMEI that contains it.
-  if (isOnlyWord || word.length >= MIN_IDENTIFIER_FRAGMENT_LENGTH) {
+/** In "iphone 13", the 13 is part of the model and must not match every IMEI that contains it. */
+function isIdentifierFragment(word: string): boolean {
+  return word.length >= MIN_IDENTIFIER_FRAGMENT_LENGTH && /\d/.test(word);
+}
+
+function buildWordCondition(
+  storeId: string,
+  word: string,
+  isOnlyWord: boolean,
+): Expression<SqlBool> {
+  // A store has far fewer model names than devices.
+  const conditions: Expression<SqlBool>[] = [
+    sql`device."searchText" in (
+      select "searchText" from ${sql.table('deviceModel')}
+      where "storeId" = ${storeId} and ${buildContainsCondition('searchText', word)}
+    )`,
+  ];
+  if (isOnlyWord || isIdentifierFragment(word)) {
     conditions.push(buildContainsCondition('device.identifierText', word));
   }
   const storageGb = parseStorageWord(word);
@@ -26,11 +46,11 @@ function buildWordCondition(word: string, isOnlyWord: boolean): Expression<SqlBo
 }
 
 /** Matches every word of `search`, in any order, against the model, identifiers and storage. */
-export function buildDeviceSearchCondition(search: string): Expression<SqlBool> {
+export function buildDeviceSearchCondition(storeId: string, search: string): Expression<SqlBool> {
   const imeiDigits = stripImeiFormatting(search);
   const isFormattedImei = /^\d{7,}$/.test(imeiDigits);
   const words = isFormattedImei
     ? [imeiDigits]
     : splitSearchWords(search.replace(/(\d)\s+([gt]b)\b/gi, '$1$2'));
-  return builder.and(words.map((word) => buildWordCondition(word, words.length === 1)));
+  return builder.and(words.map((word) => buildWordCondition(storeId, word, words.length === 1)));
 }

@@ -2,10 +2,10 @@ import type { Insertable } from 'kysely';
 import { insertAlias } from '../aliases/aliases';
 import { DomainError } from '../errors';
 import { getCreationColumns, type MutationContext } from '../operations/context';
-import { updateRow } from '../operations/rows';
-import { assertValidIdentifiers, findDevice, findDevicesByIdentifiers } from './device-records';
+import { insertRow, updateRow } from '../operations/rows';
+import { assertValidIdentifiers, findDevice, findMatchingDevices } from './device-records';
 import type { DeviceFields } from './device-schemas';
-import { getSearchColumns, listIdentifiers, type DeviceIdentifiers } from './device-text';
+import { getSearchColumns, type DeviceIdentifiers } from './device-text';
 import type { DeviceRow, RegistryStatus } from './tables';
 
 export interface StockEntry {
@@ -91,11 +91,13 @@ async function restockDevice(
  */
 export async function stockDevice(context: MutationContext, entry: StockEntry): Promise<string> {
   assertValidIdentifiers(entry.device);
-  const deviceWithId = await findDevice(context, entry.deviceId);
-  const matches = await findDevicesByIdentifiers(context, listIdentifiers(entry.device));
+  const [deviceWithId, matches] = await Promise.all([
+    findDevice(context, entry.deviceId),
+    findMatchingDevices(context, entry.device),
+  ]);
   const device = deviceWithId ?? matches[0];
   if (!device) {
-    await context.database.insertInto('device').values(buildDeviceRow(context, entry)).execute();
+    await insertRow(context, 'device', buildDeviceRow(context, entry));
     return entry.deviceId;
   }
   if (matches.some((match) => match.id !== device.id)) {

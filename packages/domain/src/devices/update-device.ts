@@ -5,13 +5,9 @@ import { assertPermission } from '../memberships/permissions';
 import { defineMutation } from '../operations/define-operation';
 import { updateRow } from '../operations/rows';
 import { idSchema } from '../operations/schemas';
-import {
-  assertValidIdentifiers,
-  findDevicesByIdentifiers,
-  getDeviceOrThrow,
-} from './device-records';
+import { assertValidIdentifiers, findMatchingDevices, getDeviceOrThrow } from './device-records';
 import { deviceFieldsSchema } from './device-schemas';
-import { getDeviceName, getSearchColumns, listIdentifiers } from './device-text';
+import { getDeviceName, getSearchColumns } from './device-text';
 
 export const updateDevice = defineMutation({
   permission: 'member',
@@ -27,7 +23,7 @@ export const updateDevice = defineMutation({
       assertPermission(context.membership, 'editPrices');
     }
     assertValidIdentifiers(updatedDevice);
-    const matches = await findDevicesByIdentifiers(context, listIdentifiers(updatedDevice));
+    const matches = await findMatchingDevices(context, updatedDevice);
     if (matches.some((match) => match.id !== device.id)) {
       throw new DomainError(
         'IDENTIFIER_IN_USE',

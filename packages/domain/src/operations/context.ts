@@ -1,11 +1,18 @@
-import type { Kysely } from 'kysely';
+import type { Expression, Kysely } from 'kysely';
 import type { Membership } from '../memberships/permissions';
 import type { StoreTables } from '../tables';
 import type { Timestamp } from '../values/period';
 import type { DomainEvent } from './events';
 
-export interface QueryContext {
+/** A value, or its placeholder in a prepared query. */
+export type Operand<Value> = Value | Expression<Value>;
+
+export interface StoreScope {
   database: Kysely<StoreTables>;
+  storeId: Operand<string>;
+}
+
+export interface QueryContext extends StoreScope {
   storeId: string;
   membership: Membership;
 }

@@ -21,6 +21,11 @@ interface PageRequest {
   limit?: number;
 }
 
+interface SortKey<TableName, Column> {
+  table: NoInfer<TableName>;
+  timestampColumn: Column;
+}
+
 export const pageFields = {
   cursor: object({ timestamp: timestampSchema.required(), id: idSchema.required() })
     .exact()
@@ -30,6 +35,22 @@ export const pageFields = {
   limit: number().integer().min(1).max(MAX_PAGE_SIZE),
 };
 
+/** Limits `query` to one keyset page, newest first, and one more row that shows a next page. */
+export function limitToPage<Tables, TableName extends keyof Tables & string, Item>(
+  query: SelectQueryBuilder<Tables, TableName, Item>,
+  sortKey: SortKey<TableName, string>,
+  { cursor, limit = DEFAULT_PAGE_SIZE }: PageRequest,
+): SelectQueryBuilder<Tables, TableName, Item> {
+  const timestamp = sql.id(sortKey.table, sortKey.timestampColumn);
+  const id = sql.id(sortKey.table, 'id');
+  const remainingRows = cursor
+    ? query.where(sql<SqlBool>`(${timestamp}, ${id}) < (${cursor.timestamp}, ${cursor.id})`)
+    : query;
+  // With a parameter as the limit, PostgreSQL plans every execution again.
+  const rowLimit = sql.lit(limit + 1);
+  return remainingRows.orderBy(timestamp, 'desc').orderBy(id, 'desc').limit(rowLimit);
+}
+
 /** Runs `query` as one keyset page, newest first. It must select `id` and `timestampColumn`. */
 export async function fetchPage<
   Tables,
@@ -38,20 +59,10 @@ export async function fetchPage<
   Item extends Record<'id' | Column, string>,
 >(
   query: SelectQueryBuilder<Tables, TableName, Item>,
-  sortKey: { table: NoInfer<TableName>; timestampColumn: Column },
+  sortKey: SortKey<TableName, Column>,
   { cursor, limit = DEFAULT_PAGE_SIZE }: PageRequest,
 ): Promise<Page<Item>> {
-  const timestamp = sql.id(sortKey.table, sortKey.timestampColumn);
-  const id = sql.id(sortKey.table, 'id');
-  const remainingRows = cursor
-    ? query.where(sql<SqlBool>`(${timestamp}, ${id}) < (${cursor.timestamp}, ${cursor.id})`)
-    : query;
-  const rows = await remainingRows
-    .orderBy(timestamp, 'desc')
-    .orderBy(id, 'desc')
-    // With a parameter as the limit, PostgreSQL plans every execution again.
-    .limit(sql.lit(limit + 1))
-    .execute();
+  const rows = await limitToPage(query, sortKey, { cursor, limit }).execute();
 
   const items = rows.slice(0, limit) as Item[];
   const lastItem = rows.length > limit ? items.at(-1) : undefined;

@@ -61,6 +61,10 @@ export type MutationOutput<Name extends MutationName> = Awaited<
   ReturnType<Mutations[Name]['applyMutation']>
 >;
 
+export function isQueryName(name: string): name is QueryName {
+  return Object.hasOwn(queries, name);
+}
+
 export function isMutationName(name: string): name is MutationName {
   return Object.hasOwn(mutations, name);
 }

@@ -1,10 +1,10 @@
 import { object, type InferType } from 'yup';
 import { DomainError } from '../errors';
 import { getCreationColumns, type MutationContext, type QueryContext } from '../operations/context';
-import { updateRow } from '../operations/rows';
+import { insertRow, updateRow } from '../operations/rows';
 import { dateSchema, priceSchema } from '../operations/schemas';
 import { deriveId } from '../operations/synced-row';
-import type { DeviceTransactionRow } from '../transactions/tables';
+import type { TransactionHeader } from '../transactions/tables';
 import type { ReceivableRow } from './tables';
 
 export const receivableTermsSchema = object({
@@ -26,7 +26,7 @@ export function findReceivable(
     .executeTakeFirst();
 }
 
-function requireCustomerId(sale: DeviceTransactionRow): string {
+function requireCustomerId(sale: TransactionHeader): string {
   if (sale.customerId === null) {
     throw new DomainError(
       'CUSTOMER_REQUIRED',
@@ -38,29 +38,26 @@ function requireCustomerId(sale: DeviceTransactionRow): string {
 
 export async function insertReceivable(
   context: MutationContext,
-  sale: DeviceTransactionRow,
+  sale: TransactionHeader,
   terms: ReceivableTerms,
 ): Promise<void> {
-  await context.database
-    .insertInto('receivable')
-    .values({
-      ...getCreationColumns(context),
-      ...terms,
-      id: deriveId(sale.id, 'receivable'),
-      saleId: sale.id,
-      deviceId: sale.deviceId,
-      customerId: requireCustomerId(sale),
-      collectedKurus: 0,
-      openKurus: terms.amountKurus,
-      createdAt: sale.createdAt,
-    })
-    .execute();
+  await insertRow(context, 'receivable', {
+    ...getCreationColumns(context),
+    ...terms,
+    id: deriveId(sale.id, 'receivable'),
+    saleId: sale.id,
+    deviceId: sale.deviceId,
+    customerId: requireCustomerId(sale),
+    collectedKurus: 0,
+    openKurus: terms.amountKurus,
+    createdAt: sale.createdAt,
+  });
 }
 
 /** Sets the sale's receivable to `terms`. A removed receivable stays as a row with zero amounts. */
 export async function rewriteReceivable(
   context: MutationContext,
-  sale: DeviceTransactionRow,
+  sale: TransactionHeader,
   terms: ReceivableTerms | null,
 ): Promise<void> {
   const receivable = await findReceivable(context, sale.id);
@@ -88,7 +85,7 @@ export async function rewriteReceivable(
 /** Moves the sale's receivable, if it has one, to the sale's customer. */
 export async function reassignReceivable(
   context: MutationContext,
-  sale: DeviceTransactionRow,
+  sale: TransactionHeader,
 ): Promise<void> {
   const receivable = await findReceivable(context, sale.id);
   if (receivable && receivable.amountKurus > 0) {

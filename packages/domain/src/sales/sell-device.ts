@@ -11,12 +11,12 @@ import { idSchema, noteSchema } from '../operations/schemas';
 import { insertReceivable } from '../receivables/receivable-records';
 import { appendTransaction } from '../transactions/device-state';
 import { writePayments, type Payment } from '../transactions/payments';
-import type { DeviceTransactionRow } from '../transactions/tables';
+import type { TransactionHeader } from '../transactions/tables';
 import { calculateBalanceKurus, settlementFields, splitPayments } from './settlement';
 
 async function recordTradeIn(
   context: MutationContext,
-  sale: DeviceTransactionRow,
+  sale: TransactionHeader,
   tradeIn: Purchase,
   payouts: Payment[],
 ): Promise<void> {

@@ -1,7 +1,7 @@
 import type { DeviceRow, DeviceStatus } from '../devices/tables';
 import type { MutationContext } from '../operations/context';
 import { updateRow } from '../operations/rows';
-import type { DeviceTransactionRow, TransactionKind } from './tables';
+import type { DeviceTransactionRow, TransactionHeader, TransactionKind } from './tables';
 import { insertTransaction } from './transaction-records';
 
 export const STATUS_AFTER_TRANSACTION: Record<TransactionKind, DeviceStatus> = {
@@ -19,7 +19,7 @@ export function getStatusColumns({
   id,
   kind,
   createdAt,
-}: DeviceTransactionRow): Pick<DeviceRow, 'status' | 'statusChangedAt' | 'saleId'> {
+}: TransactionHeader): Pick<DeviceRow, 'status' | 'statusChangedAt' | 'saleId'> {
   return {
     status: STATUS_AFTER_TRANSACTION[kind],
     statusChangedAt: createdAt,
@@ -32,7 +32,7 @@ export async function appendTransaction(
   context: MutationContext,
   device: DeviceRow,
   fields: Pick<DeviceTransactionRow, 'id' | 'kind'> & Partial<DeviceTransactionRow>,
-): Promise<DeviceTransactionRow> {
+): Promise<TransactionHeader> {
   const transaction = await insertTransaction(context, {
     priceKurus: null,
     ...fields,

@@ -6,7 +6,7 @@ import type { MutationContext, QueryContext } from '../operations/context';
 import { updateRow } from '../operations/rows';
 import { priceSchema } from '../operations/schemas';
 import { deriveId } from '../operations/synced-row';
-import type { DeviceTransactionRow } from './tables';
+import type { TransactionHeader } from './tables';
 
 export interface Payment {
   paymentMethod: PaymentMethod;
@@ -41,7 +41,7 @@ export function listPayments(context: QueryContext, sourceId: string): Promise<S
 
 function insertPayment(
   context: MutationContext,
-  transaction: DeviceTransactionRow,
+  transaction: TransactionHeader,
   payment: Payment,
   index: number,
 ): Promise<void> {
@@ -61,7 +61,7 @@ function insertPayment(
 /** Inserts one cash movement for each payment of a new sale or purchase. */
 export async function writePayments(
   context: MutationContext,
-  transaction: DeviceTransactionRow,
+  transaction: TransactionHeader,
   payments: Payment[],
 ): Promise<void> {
   for (const [index, payment] of payments.entries()) {
@@ -72,7 +72,7 @@ export async function writePayments(
 /** Corrects the transaction's cash movements in place, on its own date, and reverses any surplus. */
 export async function rewritePayments(
   context: MutationContext,
-  transaction: DeviceTransactionRow,
+  transaction: TransactionHeader,
   payments: Payment[],
 ): Promise<void> {
   const movements = await context.database

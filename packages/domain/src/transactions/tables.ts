@@ -33,3 +33,9 @@ export interface DeviceTransactionRow extends SyncedRow {
   createdAt: Timestamp;
   deletedAt: Timestamp | null;
 }
+
+/** The columns from which a transaction's payments, receivable and device status are derived. */
+export type TransactionHeader = Pick<
+  DeviceTransactionRow,
+  'id' | 'deviceId' | 'kind' | 'customerId' | 'createdAt'
+>;

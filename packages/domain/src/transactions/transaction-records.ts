@@ -1,14 +1,15 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Insertable, type SelectQueryBuilder } from 'kysely';
 import type { AuditedRecord } from '../audit/record-change';
 import type { AuditRecordType } from '../audit/tables';
 import { getDeviceName } from '../devices/device-text';
 import type { DeviceRow } from '../devices/tables';
 import { DomainError } from '../errors';
 import { getCreationColumns, type MutationContext, type QueryContext } from '../operations/context';
+import { prepareQuery } from '../operations/prepare-query';
 import { requireRow } from '../operations/rows';
 import type { StoreTables } from '../tables';
 import { getBusinessDate } from '../values/period';
-import type { DeviceTransactionRow, TransactionKind } from './tables';
+import type { DeviceTransactionRow, TransactionHeader, TransactionKind } from './tables';
 
 type NewTransaction = Pick<DeviceTransactionRow, 'id' | 'deviceId' | 'kind' | 'priceKurus'> &
   Partial<DeviceTransactionRow>;
@@ -19,25 +20,29 @@ const AUDIT_RECORD_TYPES: Partial<Record<TransactionKind, AuditRecordType>> = {
   write_off: 'write_off',
 };
 
-export function insertTransaction(
-  context: MutationContext,
-  transaction: NewTransaction,
-): Promise<DeviceTransactionRow> {
-  const nextSequenceNumber = context.database
+const insertNextTransaction = prepareQuery<
+  Omit<Insertable<DeviceTransactionRow>, 'sequenceNumber'>
+>((database, columns) => {
+  const sequenceNumber = database
     .selectFrom('deviceTransaction')
     .select(sql<number>`count(*) + 1`.as('sequenceNumber'))
-    .where('deviceId', '=', transaction.deviceId);
-  return context.database
-    .insertInto('deviceTransaction')
-    .values({
-      ...getCreationColumns(context),
-      sequenceNumber: nextSequenceNumber,
-      priceEnteredBy: context.membership.userId,
-      businessDate: getBusinessDate(context.occurredAt),
-      ...transaction,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+    .where('deviceId', '=', columns.deviceId);
+  return database.insertInto('deviceTransaction').values({ ...columns, sequenceNumber });
+});
+
+export async function insertTransaction(
+  context: MutationContext,
+  transaction: NewTransaction,
+): Promise<TransactionHeader> {
+  const columns = {
+    ...getCreationColumns(context),
+    priceEnteredBy: context.membership.userId,
+    businessDate: getBusinessDate(context.occurredAt),
+    ...transaction,
+    customerId: transaction.customerId ?? null,
+  };
+  await insertNextTransaction(context.database, columns);
+  return columns;
 }
 
 // These rows are not redacted. They serve mutations, and no query may return them.

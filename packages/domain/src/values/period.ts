@@ -25,12 +25,17 @@ export function toIstanbulTime(instant: Timestamp | Date): Dayjs {
   return dayjs.utc(instant).add(ISTANBUL_UTC_OFFSET_MINUTES, 'minute');
 }
 
+// Every write and every period calls this, and dayjs takes several times as long.
+function formatUtcDate(timeMs: number): PlainDate {
+  return new Date(timeMs).toISOString().slice(0, DATE_FORMAT.length);
+}
+
 export function getBusinessDate(instant: Timestamp | Date): PlainDate {
-  return toIstanbulTime(instant).format(DATE_FORMAT);
+  return formatUtcDate(new Date(instant).getTime() + ISTANBUL_UTC_OFFSET_MINUTES * 60_000);
 }
 
 export function isPlainDate(text: string): boolean {
-  return /^[12]\d{3}-\d{2}-\d{2}$/.test(text) && dayjs.utc(text).format(DATE_FORMAT) === text;
+  return /^[12]\d{3}-\d{2}-\d{2}$/.test(text) && formatUtcDate(dayjs.utc(text).valueOf()) === text;
 }
 
 export function addToDate(date: PlainDate, amount: number, unit: PeriodUnit): PlainDate {

@@ -46,6 +46,8 @@ export async function eraseStoreRows(
   for (const tableName of syncedColumns.keys()) {
     await transaction.deleteFrom(tableName).where('storeId', '=', storeId).execute();
   }
+  // The triggers leave zero totals, which still name the store's models.
+  await transaction.deleteFrom('deviceTotal').where('storeId', '=', storeId).execute();
   await transaction
     .updateTable('storeState')
     .set({ cursorJson: null, membershipJson: null })

@@ -1,4 +1,5 @@
 import type {
+  DerivedTables,
   ErrorCode,
   MutationName,
   StoreTables,
@@ -45,6 +46,7 @@ interface StagedRowsRow {
 
 export interface ReplicaTables extends StoreTables {
   cacheEntry: { key: string; valueJson: string };
+  deviceTotal: DerivedTables['deviceTotal'];
   outbox: OutboxRow;
   stagedRows: StagedRowsRow;
   storeState: StoreStateRow;

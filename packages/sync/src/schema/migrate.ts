@@ -1,6 +1,7 @@
 import type { SqliteConnection } from '../sqlite/connection';
 import { accessorySchemaSql } from './accessories';
 import { countSchemaSql } from './counts';
+import { derivedTableSchemaSql } from './derived-tables';
 import { documentSchemaSql } from './documents';
 import { localSchemaSql } from './local';
 import { smsConfirmationSchemaSql } from './sms-confirmations';
@@ -15,6 +16,7 @@ const MIGRATIONS = [
     documentSchemaSql,
     countSchemaSql,
     accessorySchemaSql,
+    derivedTableSchemaSql,
   ].join(''),
 ];
 
