@@ -33,7 +33,6 @@ class Pipeline extends DummyDriver implements DatabaseConnection {
     },
   });
   private readonly client: pg.PoolClient;
-  private lastWrite: Promise<unknown> | undefined;
   private firstWriteError: Error | undefined;
 
   constructor(client: pg.PoolClient) {
@@ -46,13 +45,13 @@ class Pipeline extends DummyDriver implements DatabaseConnection {
   }
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
-    const result = runStatement(this.client, query.sql, [...query.parameters]);
+    const values = [...query.parameters];
     if (isWriteOnly(query)) {
-      this.lastWrite = result.catch((error: Error) => (this.firstWriteError ??= error));
+      this.sendWrite(query.sql, values);
       return { rows: [] };
     }
     try {
-      const { command, rows } = await result;
+      const { command, rows } = await runStatement(this.client, query.sql, values);
       // A rollback to a savepoint undoes the failed write.
       if (command === 'ROLLBACK') {
         this.firstWriteError = undefined;
@@ -72,15 +71,21 @@ class Pipeline extends DummyDriver implements DatabaseConnection {
     runStatements: (transaction: ServerDatabase) => Promise<Result>,
   ): Promise<Result> {
     this.firstWriteError = undefined;
-    await runStatement(this.client, 'begin');
+    this.sendWrite('begin');
     const result = await runStatements(this.database);
-    await this.waitForWrites();
+    // PostgreSQL turns the commit of an aborted transaction into a rollback, without an error.
     await runStatement(this.client, 'commit');
+    this.assertWritesSucceeded();
     return result;
   }
 
-  private async waitForWrites(): Promise<void> {
-    await this.lastWrite;
+  private sendWrite(text: string, values?: unknown[]): void {
+    runStatement(this.client, text, values).catch(
+      (error: Error) => (this.firstWriteError ??= error),
+    );
+  }
+
+  private assertWritesSucceeded(): void {
     if (this.firstWriteError) {
       throw this.firstWriteError;
     }

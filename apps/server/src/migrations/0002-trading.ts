@@ -1,7 +1,24 @@
 // Each foreign key between store rows includes "storeId", so no row can refer to another store.
 export const tradingSql = `
+  -- PostgreSQL parses a table's checks again for each statement, but caches those of a domain.
   create domain price as bigint check (value between 1 and 1000000000);
   create domain "paymentMethod" as text check (value in ('cash', 'card', 'transfer'));
+  create domain imei as text check (value ~ '^[0-9]{15}$');
+  create domain "serialNumber" as text check (value ~ '^[A-Z0-9]{4,30}$');
+  create domain "deviceType" as text check (value in ('phone', 'tablet', 'smart'));
+  create domain "deviceCondition" as text check (value in ('new', 'used', 'refurbished'));
+  create domain "deviceStatus" as text
+    check (value in ('in_stock', 'sold', 'transferred', 'written_off'));
+  create domain "registryStatus" as text check (value in (
+    'registered', 'unregistered', 'refurbished', 'cloned', 'blocked', 'unknown', 'unchecked'
+  ));
+  create domain "transactionKind" as text check (value in (
+    'purchase', 'opening_stock', 'transfer_in', 'sale', 'return', 'transfer_out', 'write_off'
+  ));
+  create domain "cashCategory" as text check (value in (
+    'device_purchase', 'device_sale', 'accessory_purchase', 'accessory_sale',
+    'receivable_payment', 'other_income', 'expense', 'repair', 'refund'
+  ));
 
   create table "mutationOutcome" (
     "storeId" uuid not null references store on delete cascade,
@@ -74,28 +91,26 @@ export const tradingSql = `
     id uuid primary key,
     "storeId" uuid not null references store on delete cascade,
     version bigint not null,
-    imei text check (imei ~ '^[0-9]{15}$'),
-    imei2 text check (imei2 ~ '^[0-9]{15}$' and imei2 <> imei),
-    serial text check (serial ~ '^[A-Z0-9]{4,30}$'),
+    imei imei,
+    imei2 imei check (imei2 <> imei),
+    serial "serialNumber",
     "labelCode" text not null check (length("labelCode") = 10),
     "catalogModelId" text,
-    type text not null check (type in ('phone', 'tablet', 'smart')),
+    type "deviceType" not null,
     brand text,
     "modelText" text not null check ("modelText" <> ''),
     colour text,
     "storageGb" integer check ("storageGb" > 0),
-    condition text not null check (condition in ('new', 'used', 'refurbished')),
+    condition "deviceCondition" not null,
     "batteryHealthPercent" integer check ("batteryHealthPercent" between 1 and 100),
     "replacedParts" text,
     "warrantyEnd" date,
     "listPriceKurus" price,
     "isPublic" boolean not null,
-    "registryStatus" text not null check ("registryStatus" in (
-      'registered', 'unregistered', 'refurbished', 'cloned', 'blocked', 'unknown', 'unchecked'
-    )),
+    "registryStatus" "registryStatus" not null,
     "registryModelText" text,
     "registryCheckedAt" timestamptz,
-    status text not null check (status in ('in_stock', 'sold', 'transferred', 'written_off')),
+    status "deviceStatus" not null,
     "statusChangedAt" timestamptz not null,
     "purchaseId" uuid not null,
     "saleId" uuid,
@@ -131,9 +146,7 @@ export const tradingSql = `
     version bigint not null,
     "deviceId" uuid not null,
     "sequenceNumber" integer not null,
-    kind text not null check (kind in (
-      'purchase', 'opening_stock', 'transfer_in', 'sale', 'return', 'transfer_out', 'write_off'
-    )),
+    kind "transactionKind" not null,
     "priceKurus" price,
     "priceEnteredBy" uuid not null,
     "paymentMethod" "paymentMethod",
@@ -195,10 +208,7 @@ export const tradingSql = `
     "storeId" uuid not null references store on delete cascade,
     version bigint not null,
     direction text not null check (direction in ('in', 'out')),
-    category text not null check (category in (
-      'device_purchase', 'device_sale', 'accessory_purchase', 'accessory_sale',
-      'receivable_payment', 'other_income', 'expense', 'repair', 'refund'
-    )),
+    category "cashCategory" not null,
     "amountKurus" bigint not null check ("amountKurus" > 0),
     "paymentMethod" "paymentMethod" not null,
     "sourceId" uuid,

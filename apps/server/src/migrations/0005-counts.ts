@@ -34,11 +34,12 @@ export const countsSql = `
     check (result = 'duplicate' or (result = 'unknown') = ("deviceId" is null))
   );
   create index on "countScan" ("storeId", version, id);
-  create index on "countScan" ("countId", "matchKey") where "deletedAt" is null;
   create index on "countScan" (result, "countId", "createdAt", id) where "deletedAt" is null;
   create index on "countScan" ("deviceId", "countId") where "deviceId" is not null;
   create unique index on "countScan" ("matchKey", "countId")
     where "deletedAt" is null and result <> 'duplicate';
+  -- Last, because the planner takes the newest index while the table's statistics show no rows.
+  create index on "countScan" ("countId", "matchKey") where "deletedAt" is null;
 
   create table "countMissingDevice" (
     id uuid primary key,

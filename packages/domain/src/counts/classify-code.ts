@@ -2,6 +2,7 @@ import { resolveAlias } from '../aliases/aliases';
 import { findDeviceByCode } from '../devices/device-records';
 import type { DeviceRow, DeviceStatus } from '../devices/tables';
 import type { MutationContext } from '../operations/context';
+import { prepareQuery } from '../operations/prepare-query';
 import { STATUS_AFTER_TRANSACTION } from '../transactions/device-state';
 import { normalizeScannedCode } from './scanned-code';
 import { selectTransactionKindAt } from './stock-conditions';
@@ -30,21 +31,26 @@ async function getStatusWhenScanned(
   return transaction ? STATUS_AFTER_TRANSACTION[transaction.kind] : null;
 }
 
+const queryFirstScan = prepareQuery<Pick<CountScanRow, 'storeId' | 'countId' | 'matchKey'>>(
+  (database, { storeId, countId, matchKey }) =>
+    database
+      .selectFrom('countScan')
+      .select('id')
+      .where('matchKey', '=', matchKey)
+      .where('countId', '=', resolveAlias({ database, storeId }, countId))
+      // An equality would let the planner scan the whole count through the index on `result`.
+      .where('result', '!=', 'duplicate')
+      .where('deletedAt', 'is', null),
+);
+
 async function hasCountedScan(
-  context: MutationContext,
+  { database, storeId }: MutationContext,
   countId: string,
   deviceId: string,
 ): Promise<boolean> {
-  const scan = await context.database
-    .selectFrom('countScan')
-    .select('id')
-    .where('matchKey', '=', `counted:${deviceId}`)
-    .where('countId', '=', resolveAlias(context, countId))
-    // An equality would let the planner scan the whole count through the index on `result`.
-    .where('result', '!=', 'duplicate')
-    .where('deletedAt', 'is', null)
-    .executeTakeFirst();
-  return scan !== undefined;
+  const matchKey = `counted:${deviceId}`;
+  const scans = await queryFirstScan(database, { storeId, countId, matchKey });
+  return scans.length > 0;
 }
 
 export async function classifyCode(
