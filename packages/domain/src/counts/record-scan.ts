@@ -1,57 +1,59 @@
-import { sql } from 'kysely';
 import { object, string } from 'yup';
 import { resolveAlias } from '../aliases/aliases';
 import { getCreationColumns, type MutationContext } from '../operations/context';
 import { defineMutation } from '../operations/define-operation';
 import { prepareQuery } from '../operations/prepare-query';
-import { updateRow } from '../operations/rows';
+import { insertRow, requireRow, updateRow } from '../operations/rows';
 import { idSchema } from '../operations/schemas';
 import { deriveId } from '../operations/synced-row';
-import { classifyCode } from './classify-code';
+import type { Timestamp } from '../values/period';
+import { classifyCode, getMatchKey, type Classification } from './classify-code';
 import { getCountOrThrow, selectCounts } from './count-records';
 import { MAX_SCANNED_CODE_LENGTH } from './scanned-code';
-import {
-  ACTIVE_COUNT_STATUSES,
-  type CountScanRow,
-  type CountStatus,
-  type ScanResult,
-} from './tables';
+import { ACTIVE_COUNT_STATUSES, type ScanResult, type StockCountRow } from './tables';
 
-interface InsertedScan extends Pick<CountScanRow, 'countId' | 'result'> {
-  countStatus: CountStatus | null;
+interface CountState extends Pick<StockCountRow, 'id' | 'status' | 'finishedAt'> {
+  /** The key of the scan that the new one duplicates. */
+  duplicatedKey: string | null;
 }
 
-/**
- * Resolves the count, detects a duplicate and inserts the scan in one statement. Inserts nothing
- * unless the count is active, or was finished after the scan was made.
- */
-const insertScan = prepareQuery<Omit<CountScanRow, 'deletedAt'>, InsertedScan>(
-  (database, { countId, result, ...columns }) => {
-    const scope = { database, storeId: columns.storeId };
-    const columnNames = Object.keys(columns) as (keyof typeof columns)[];
-    const storedResult = sql<ScanResult>`case when exists (
-      select 1 from "countScan"
-      where "countId" = "stockCount"."id" and "matchKey" = ${columns.matchKey}
-        and "deletedAt" is null
-    ) then 'duplicate' else ${result} end`;
-    const newRow = selectCounts(scope)
-      .select(columnNames.map((name) => sql`${columns[name]}`.as(name)))
-      .select(['stockCount.id as countId', storedResult.as('result')])
-      .where('stockCount.id', '=', resolveAlias(scope, countId))
-      .where((builder) =>
-        builder('status', 'in', ACTIVE_COUNT_STATUSES).or('finishedAt', '>=', columns.createdAt),
-      );
-    const countStatus = selectCounts(scope)
-      .select('status')
-      .where('stockCount.id', '=', sql.ref<string>('countScan.countId'));
-
-    return database
-      .insertInto('countScan')
-      .columns([...columnNames, 'countId', 'result'])
-      .expression(newRow)
-      .returning(['countId', 'result', countStatus.as('countStatus')]);
-  },
+const queryCountState = prepareQuery<
+  { storeId: string; countId: string; matchKey: string; countedKey: string },
+  CountState
+>((database, { storeId, countId, matchKey, countedKey }) =>
+  selectCounts({ database, storeId })
+    .select(['id', 'status', 'finishedAt'])
+    .select((builder) => {
+      const earlierKeys = builder
+        .selectFrom('countScan')
+        .select('matchKey')
+        .whereRef('countId', '=', 'stockCount.id')
+        .where('deletedAt', 'is', null)
+        .limit(builder.lit(1));
+      return builder.fn
+        .coalesce(
+          earlierKeys.where('matchKey', '=', countedKey),
+          earlierKeys.where('matchKey', '=', matchKey),
+        )
+        .as('duplicatedKey');
+    })
+    .where('id', '=', resolveAlias({ database, storeId }, countId)),
 );
+
+async function getCountStateOrThrow(
+  { database, storeId }: MutationContext,
+  countId: string,
+  { matchKey, deviceId }: Classification,
+): Promise<CountState> {
+  // A device that was counted and then sold stays counted, so another scan of it is a duplicate.
+  const countedKey = deviceId ? getMatchKey('counted', deviceId) : matchKey;
+  const [count] = await queryCountState(database, { storeId, countId, matchKey, countedKey });
+  return requireRow(count, `countId=${countId}`);
+}
+
+function canAcceptScan({ status, finishedAt }: CountState, scannedAt: Timestamp): boolean {
+  return ACTIVE_COUNT_STATUSES.includes(status) || (finishedAt !== null && scannedAt <= finishedAt);
+}
 
 async function removeMissingDevice(
   context: MutationContext,
@@ -84,24 +86,27 @@ export const recordScan = defineMutation({
 
   async applyMutation(
     context,
-    input,
+    { scanId, countId, code },
   ): Promise<{ scanId: string; result: ScanResult | 'count_ended' }> {
-    const classification = await classifyCode(context, input.countId, input.code);
-    const [scan] = await insertScan(context.database, {
-      ...getCreationColumns(context),
-      ...classification,
-      id: input.scanId,
-      countId: input.countId,
-    });
-    if (!scan) {
+    const classification = await classifyCode(context, code);
+    const count = await getCountStateOrThrow(context, countId, classification);
+    if (!canAcceptScan(count, context.occurredAt)) {
       // An error here would list every scan of an offline phone under "Needs attention".
-      await getCountOrThrow(context, input.countId);
-      return { scanId: input.scanId, result: 'count_ended' };
+      return { scanId, result: 'count_ended' };
     }
 
-    if (scan.countStatus === 'finished' && scan.result === 'counted' && classification.deviceId) {
-      await removeMissingDevice(context, scan.countId, classification.deviceId);
+    const result = count.duplicatedKey ? 'duplicate' : classification.result;
+    await insertRow(context, 'countScan', {
+      ...getCreationColumns(context),
+      ...classification,
+      id: scanId,
+      countId: count.id,
+      matchKey: count.duplicatedKey ?? classification.matchKey,
+      result,
+    });
+    if (count.status === 'finished' && result === 'counted' && classification.deviceId) {
+      await removeMissingDevice(context, count.id, classification.deviceId);
     }
-    return { scanId: input.scanId, result: scan.result };
+    return { scanId, result };
   },
 });

@@ -19,7 +19,8 @@ function selectDevices({ database, storeId }: StoreScope): DeviceQuery {
     .where('deletedAt', 'is', null);
 }
 
-// A union, unlike OR, makes both query planners use the index of each column.
+// A union, unlike OR, makes both query planners use the index of each column. A device appears once
+// for each column that matches.
 function selectByIdentifiers(
   scope: StoreScope,
   identifiers: Operand<string | null>[],
@@ -27,8 +28,8 @@ function selectByIdentifiers(
   const devices = selectDevices(scope);
   return devices
     .where('imei', 'in', identifiers)
-    .union(devices.where('imei2', 'in', identifiers))
-    .union(devices.where('serial', 'in', identifiers));
+    .unionAll(devices.where('imei2', 'in', identifiers))
+    .unionAll(devices.where('serial', 'in', identifiers));
 }
 
 const queryDeviceById = prepareQuery<Pick<DeviceRow, 'storeId' | 'id'>, DeviceRow>(
