@@ -4,7 +4,7 @@ import i18next from 'i18next';
 import type { Page } from 'playwright-core';
 import '../../apps/mobile/src/i18n/setup';
 import type { ApiUser } from '../../dev/demo/store-client';
-import type { Preview } from './preview';
+import { launchProfileOnDisk, type Preview } from './preview';
 
 declare global {
   /** Defined by the preview, for functions passed to `page.evaluate`. */
@@ -16,6 +16,8 @@ export interface BrowserPhoneOptions {
   user?: ApiUser | null;
   language?: Language;
   viewport?: { width: number; height: number };
+  /** An incognito profile reads each database page through another process, which is slow. */
+  isProfileOnDisk?: boolean;
 }
 
 function createActions(page: Page) {
@@ -45,7 +47,13 @@ function createActions(page: Page) {
 /** Opens the preview in a new browser profile, which is one phone with its own replica. */
 export async function openBrowserPhone(
   preview: Preview,
-  { apiUrl, user, language = 'en', viewport = { width: 390, height: 844 } }: BrowserPhoneOptions,
+  {
+    apiUrl,
+    user,
+    language = 'en',
+    viewport = { width: 390, height: 844 },
+    isProfileOnDisk,
+  }: BrowserPhoneOptions,
 ) {
   const credentials = user
     ? { token: user.token, userId: user.userId, email: user.email, expiresAt: user.expiresAt }
@@ -54,14 +62,17 @@ export async function openBrowserPhone(
     { name: 'apiUrl', value: apiUrl },
     { name: 'session', value: JSON.stringify({ state: { credentials }, version: 0 }) },
   ];
-  const context = await preview.browser.newContext({
+  const options = {
     baseURL: preview.url,
     locale: language,
     viewport,
     deviceScaleFactor: 2,
     reducedMotion: 'reduce',
-    storageState: { cookies: [], origins: [{ origin: preview.url, localStorage }] },
-  });
+  } as const;
+  const context = isProfileOnDisk
+    ? await launchProfileOnDisk(options)
+    : await preview.browser.newContext(options);
+  await context.setStorageState({ cookies: [], origins: [{ origin: preview.url, localStorage }] });
   const page = await context.newPage();
 
   const consoleErrors: string[] = [];

@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { promisify } from 'node:util';
 import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
-import { chromium } from 'playwright-core';
+import { chromium, type BrowserContextOptions } from 'playwright-core';
 import which from 'which';
 
 const OUTPUT_DIRECTORY = resolve('dev/preview/dist');
@@ -12,10 +12,17 @@ export async function buildPreview() {
   await promisify(execFile)('npm', ['run', 'build:preview']);
 }
 
+async function findChromium() {
+  return process.env.CHROMIUM_PATH ?? (await which('chromium'));
+}
+
 export async function launchBrowser() {
-  return chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')),
-  });
+  return chromium.launch({ executablePath: await findChromium() });
+}
+
+/** Launches Chromium with a temporary profile directory, which closing the context deletes. */
+export async function launchProfileOnDisk(options: BrowserContextOptions) {
+  return chromium.launchPersistentContext('', { ...options, executablePath: await findChromium() });
 }
 
 /** Serves the built preview on loopback and launches Chromium. */

@@ -5,9 +5,16 @@ import type { SqliteConnection } from '../sqlite/connection';
 import { createSqliteDialect } from '../sqlite/dialect';
 import type { ReplicaDatabase } from './tables';
 
+const SETTINGS_SQL = `
+  pragma journal_mode = wal;
+  -- Overwrites the rows that a permission change or a sign-out erases.
+  pragma secure_delete = on;
+  -- 32 MB. With the default of 2 MB, a first sync writes the same index pages many times.
+  pragma cache_size = -32768;
+`;
+
 export async function openReplica(sqlite: SqliteConnection): Promise<ReplicaDatabase> {
-  // secure_delete overwrites the rows that a permission change or a sign-out erases.
-  await sqlite.executeScript('pragma journal_mode = wal; pragma secure_delete = on;');
+  await sqlite.executeScript(SETTINGS_SQL);
   await migrateReplica(sqlite);
   return new Kysely({ dialect: createSqliteDialect(sqlite) });
 }
