@@ -62,6 +62,19 @@ it.each([
   expect(items).toMatchObject([{ note: 'Şarjlı, ekranı değişmiş' }]);
 });
 
+it('reads upper-case Turkish in Windows-1254', async () => {
+  const content =
+    'IMEI;MODEL;ALI\xde F\xddYATI;NOT\n356938035643809;IPHONE 13;12000;G\xdcM\xdc\xde';
+
+  const { items } = await previewContent(Buffer.from(content, 'latin1'));
+
+  expect(items).toMatchObject([{ costKurus: 1_200_000, note: 'GÜMÜŞ' }]);
+});
+
+it('reads UTF-8 that contains an ESC character', async () => {
+  expect((await previewContent(`Stok\x1b\n${CSV}`)).items).toMatchObject([EXPECTED_ITEM]);
+});
+
 it('reads the numeric and date cells of an XLSX file', async () => {
   const dateCell = { type: Date, value: new Date('2024-03-05'), format: 'mm/dd/yyyy' };
   const cells = [356938035643809, 'iPhone 13', 128, 12500.5, dateCell, 'Şarjlı, ekranı değişmiş'];

@@ -1,4 +1,6 @@
 // Each foreign key between store rows includes "storeId", so no row can refer to another store.
+// The index for that key is created last: until a table is analyzed, the planner takes the newest
+// index that starts with "storeId", and any other would make each check scan the whole store.
 export const tradingSql = `
   -- PostgreSQL parses a table's checks again for each statement, but caches those of a domain.
   create domain price as bigint check (value between 1 and 1000000000);
@@ -81,11 +83,11 @@ export const tradingSql = `
     "searchText" text not null,
     "createdBy" uuid not null,
     "createdAt" timestamptz not null,
-    "deletedAt" timestamptz,
-    unique ("storeId", id)
+    "deletedAt" timestamptz
   );
   create index on customer ("storeId", version, id);
   create index on customer ("storeId", "createdAt", id) where "deletedAt" is null;
+  create unique index on customer ("storeId", id);
 
   create table device (
     id uuid primary key,
@@ -120,7 +122,6 @@ export const tradingSql = `
     "createdBy" uuid not null,
     "createdAt" timestamptz not null,
     "deletedAt" timestamptz,
-    unique ("storeId", id),
     check (imei is not null or serial is not null),
     check ((status = 'sold') = ("saleId" is not null))
   );
@@ -139,6 +140,7 @@ export const tradingSql = `
     include ("storageGb", "searchText", "identifierText") where "deletedAt" is null;
   create index on device ("storeId", status, "statusChangedAt", id)
     include ("storageGb", "searchText", "identifierText") where "deletedAt" is null;
+  create unique index on device ("storeId", id);
 
   create table "deviceTransaction" (
     id uuid primary key,
@@ -161,12 +163,9 @@ export const tradingSql = `
     "createdBy" uuid not null,
     "createdAt" timestamptz not null,
     "deletedAt" timestamptz,
-    unique ("storeId", id),
     unique ("deviceId", "sequenceNumber"),
     foreign key ("storeId", "deviceId") references device ("storeId", id),
     foreign key ("storeId", "customerId") references customer ("storeId", id),
-    foreign key ("storeId", "purchaseId") references "deviceTransaction" ("storeId", id),
-    foreign key ("storeId", "saleId") references "deviceTransaction" ("storeId", id),
     check (kind not in ('purchase', 'sale', 'return') or "priceKurus" is not null),
     check ((kind in ('purchase', 'opening_stock', 'transfer_in')) = ("purchaseId" is null))
   );
@@ -176,7 +175,11 @@ export const tradingSql = `
   create index on "deviceTransaction" ("customerId", "createdAt", id)
     where "customerId" is not null;
   create index on "deviceTransaction" ("storeId", kind, "businessDate") where "deletedAt" is null;
+  create unique index on "deviceTransaction" ("storeId", id);
 
+  alter table "deviceTransaction"
+    add foreign key ("storeId", "purchaseId") references "deviceTransaction" ("storeId", id),
+    add foreign key ("storeId", "saleId") references "deviceTransaction" ("storeId", id);
   alter table device
     add foreign key ("storeId", "purchaseId") references "deviceTransaction" ("storeId", id)
       deferrable initially deferred,

@@ -16,12 +16,12 @@ export const accessoriesSql = `
     "createdBy" uuid not null,
     "createdAt" timestamptz not null,
     "deletedAt" timestamptz,
-    unique ("storeId", id),
     check (("costPriceKurus" is null) = ("costEnteredBy" is null))
   );
   create index on accessory ("storeId", version, id);
   create unique index on accessory ("storeId", sku) where "deletedAt" is null and sku is not null;
   create index on accessory ("storeId", "lastActivityAt", id) where "deletedAt" is null;
+  create unique index on accessory ("storeId", id);
 
   create table "accessoryMovement" (
     id uuid primary key,

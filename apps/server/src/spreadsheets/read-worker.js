@@ -1,12 +1,19 @@
 // A worker thread loads its file without a TypeScript loader. read-spreadsheet.ts has the types.
-import { text as readText } from 'node:stream/consumers';
 import { parentPort, workerData } from 'node:worker_threads';
-import AutoDetectDecoderStream from 'autodetect-decoder-stream';
 import { unzipSync } from 'fflate';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/universal';
 import { readCellOverrides } from './xlsx-cell-overrides.js';
 
+const CHARDET_OPTIONS = {
+  // Among all encodings, upper-case Turkish is detected as Cyrillic.
+  includeEncodings: ['utf-8', 'utf-16', 'cp1254'],
+  noMatchEncoding: 'cp1254',
+  // The first non-ASCII byte can be anywhere in the file.
+  maxBytes: Number.MAX_SAFE_INTEGER,
+};
 const DELIMITERS = [';', '\t', ',', '|'];
 const DELIMITER_SAMPLE_LENGTH = 20_000;
 
@@ -71,18 +78,12 @@ function countFilledLines() {
   return Buffer.from(bytes).toString('latin1').match(/\w.*/g)?.length ?? 0;
 }
 
-async function readCsvSheets() {
+function readCsvSheets() {
   // Decoding a large file takes seconds, so the row limit is checked first.
   if (countFilledLines() > limits.maxRowCount) {
     throw new RefusalError({ cause: 'too_many_rows' });
   }
-  const decoder = new AutoDetectDecoderStream({
-    defaultEncoding: 'windows-1254',
-    minConfidence: 0.96,
-    // The first non-ASCII byte can be anywhere, so the decoder examines the whole file.
-    consumeSize: bytes.length,
-  });
-  const decodedText = await readText(decoder.end(bytes));
+  const decodedText = iconv.decode(bytes, chardet.detect(bytes, CHARDET_OPTIONS).encoding);
   // Excel hides a leading `sep=;` line, so it has no row number.
   const text = decodedText.replace(/\r\n?/g, '\n').replace(/^"?sep=."?\n/i, '');
   const rows = [];
@@ -147,7 +148,7 @@ function serializeBatches(rows) {
 }
 
 async function readSheets() {
-  const sheets = await (format === 'xlsx' ? readXlsxSheets() : readCsvSheets());
+  const sheets = format === 'xlsx' ? await readXlsxSheets() : readCsvSheets();
   if (filledRowCount === 0) {
     throw new RefusalError({ cause: 'empty' });
   }

@@ -1,4 +1,4 @@
-import type { QueryContext } from '../operations/context';
+import type { MutationContext, QueryContext } from '../operations/context';
 import { requireRow } from '../operations/rows';
 import type { CustomerRow } from './tables';
 import { selectVisibleNationalId } from './visibility';
@@ -32,4 +32,24 @@ export async function assertCustomerExists(
   if (customerId) {
     await getCustomerOrThrow(context, customerId);
   }
+}
+
+/** Returns null for a note that was written before the customer's erasure and syncs after it. */
+export async function redactLateNote<Note extends string | null | undefined>(
+  { database, storeId, occurredAt }: MutationContext,
+  customerId: string | null,
+  note: Note,
+): Promise<Note | null> {
+  if (!note || !customerId) {
+    return note;
+  }
+  const laterErasure = await database
+    .selectFrom('auditEntry')
+    .select('id')
+    .where('storeId', '=', storeId)
+    .where('createdAt', '>', occurredAt)
+    .where('recordId', '=', customerId)
+    .where('action', '=', 'deleted')
+    .executeTakeFirst();
+  return laterErasure ? null : note;
 }

@@ -83,6 +83,42 @@ it("erases the notes of the customer's transactions and no others", async () => 
   });
 });
 
+it('drops the note of a purchase that syncs after the erasure', async () => {
+  const { store, customerId, eraseCustomer } = await createStoreWithCustomer();
+  await eraseCustomer();
+
+  const device = await purchaseDevice(
+    store,
+    { customerId, note: 'Elif Hanım' },
+    '2026-01-05T10:00:00.000Z',
+  );
+
+  expect(await getDevice(store, device)).toMatchObject({ history: [{ note: null }] });
+});
+
+it('drops the note of a correction that syncs after the erasure', async () => {
+  const { store, customerId, eraseCustomer } = await createStoreWithCustomer();
+  const device = await purchaseDevice(store, { customerId });
+  await eraseCustomer();
+
+  await store.runMutation(
+    'transactions.update',
+    { transactionId: device.purchaseId, changes: { note: 'Elif Hanım' } },
+    '2026-01-05T10:00:00.000Z',
+  );
+
+  expect(await getDevice(store, device)).toMatchObject({ history: [{ note: null }] });
+});
+
+it('keeps a note that is written after the erasure', async () => {
+  const { store, customerId, eraseCustomer } = await createStoreWithCustomer();
+  await eraseCustomer();
+
+  const device = await purchaseDevice(store, { customerId, note: 'Kutusuz' });
+
+  expect(await getDevice(store, device)).toMatchObject({ history: [{ note: 'Kutusuz' }] });
+});
+
 it("erases only the note from a transaction's audit entry", async () => {
   const { store, customerId, eraseCustomer } = await createStoreWithCustomer();
   const { purchaseId } = await purchaseDevice(store, { customerId, note: 'Elif Hanım' });

@@ -1,6 +1,7 @@
 import { sql, type Insertable, type SelectQueryBuilder } from 'kysely';
 import type { AuditedRecord } from '../audit/record-change';
 import type { AuditRecordType } from '../audit/tables';
+import { redactLateNote } from '../customers/customer-records';
 import { getDeviceName } from '../devices/device-text';
 import type { DeviceRow } from '../devices/tables';
 import { DomainError } from '../errors';
@@ -34,12 +35,14 @@ export async function insertTransaction(
   context: MutationContext,
   transaction: NewTransaction,
 ): Promise<TransactionHeader> {
+  const { customerId = null, note } = transaction;
   const columns = {
     ...getCreationColumns(context),
     priceEnteredBy: context.membership.userId,
     businessDate: getBusinessDate(context.occurredAt),
     ...transaction,
-    customerId: transaction.customerId ?? null,
+    customerId,
+    note: await redactLateNote(context, customerId, note),
   };
   await insertNextTransaction(context.database, columns);
   return columns;

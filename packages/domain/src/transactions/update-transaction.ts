@@ -1,7 +1,7 @@
 import { object, type InferType } from 'yup';
 import { recordUpdate } from '../audit/record-change';
 import { paymentMethodSchema } from '../cash/cash-schemas';
-import { assertCustomerExists } from '../customers/customer-records';
+import { assertCustomerExists, redactLateNote } from '../customers/customer-records';
 import { getDeviceOrThrow } from '../devices/device-records';
 import { assertSellerPresent } from '../devices/record-purchase';
 import { DomainError } from '../errors';
@@ -93,7 +93,9 @@ export const updateTransaction = defineMutation({
       assertSellerPresent(device.condition, fields.customerId);
     }
 
-    const columns = { priceKurus: settlement?.priceKurus, ...fields };
+    const { customerId = transaction.customerId } = fields;
+    const note = await redactLateNote(context, customerId, fields.note);
+    const columns = { priceKurus: settlement?.priceKurus, ...fields, note };
     const priceEnteredBy = columns.priceKurus
       ? context.membership.userId
       : transaction.priceEnteredBy;
