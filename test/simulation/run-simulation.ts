@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { inspect } from 'node:util';
 import type { MutationName, SyncedTableName } from '@phone-shop/domain';
 import { listUnsettledTransactions } from '@phone-shop/test/settlement-checker';
+import { listTotalViolations } from './checks/check-derived-tables';
 import { listOutcomeViolations } from './checks/check-outcomes';
 import { compareValues, listRecordViolations } from './checks/check-records';
 import { listRemainingRows, listReplicaViolations } from './checks/check-replica';
@@ -98,8 +99,10 @@ async function checkFinalState(run: RunContext, stores: StoreRows[]) {
   for (const [index, storeId] of run.storeIds.entries()) {
     const unsettledIds = await listUnsettledTransactions(database, storeId);
     run.violations.push(...compareValues('Unsettled transactions', unsettledIds, []));
+    run.violations.push(...(await listTotalViolations(database, storeId)));
     for (const phone of run.phones) {
       run.violations.push(...(await listReplicaViolations(run, phone, storeId, stores[index])));
+      run.violations.push(...(await listTotalViolations(phone.client.database, storeId)));
     }
   }
   for (const phone of run.phones) {
