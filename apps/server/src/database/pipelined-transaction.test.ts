@@ -51,6 +51,7 @@ it('throws the error of a write from the next read', async () => {
     await insertCounter(transaction);
     await insertCounter(transaction);
     await readCounters(transaction);
+    throw new Error('readCounters did not throw');
   });
 
   await expect(commit).rejects.toMatchObject({ code: 'CONFLICT' });
@@ -92,4 +93,17 @@ it('does not pass a write error to the next transaction', async () => {
   await runPipelinedTransaction(pool, insertCounter);
 
   expect(await readCounters(database)).toEqual([{ useCount: 1 }]);
+});
+
+it('commits nothing when a write fails before it is sent', async () => {
+  const { pool, database, insertCounter, readCounters } = await createCounter();
+  const unserializableKey = { value: 1n };
+
+  const commit = runPipelinedTransaction(pool, async (transaction) => {
+    await insertCounter(transaction);
+    await transaction.deleteFrom('signInCounter').where('key', '=', unserializableKey).execute();
+  });
+  await Promise.allSettled([commit]);
+
+  expect(await readCounters(database)).toEqual([]);
 });

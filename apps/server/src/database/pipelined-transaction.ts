@@ -22,7 +22,10 @@ function isWriteOnly({ query }: CompiledQuery): boolean {
   return isWrite && !query.returning;
 }
 
-/** The driver of one pooled client. It lives as long as the client, to keep its prepared queries. */
+/**
+ * The Kysely driver of one pooled client. It lives as long as the client, to keep its prepared
+ * queries. `DummyDriver` supplies the other methods of a driver, which have nothing to do here.
+ */
 class Pipeline extends DummyDriver implements DatabaseConnection {
   readonly database: ServerDatabase = new Kysely({
     dialect: {
@@ -33,6 +36,7 @@ class Pipeline extends DummyDriver implements DatabaseConnection {
     },
   });
   private readonly client: pg.PoolClient;
+  private lastWrite: Promise<unknown> | undefined;
   private firstWriteError: Error | undefined;
 
   constructor(client: pg.PoolClient) {
@@ -73,19 +77,19 @@ class Pipeline extends DummyDriver implements DatabaseConnection {
     this.firstWriteError = undefined;
     this.sendWrite('begin');
     const result = await runStatements(this.database);
-    // PostgreSQL turns the commit of an aborted transaction into a rollback, without an error.
+    await this.waitForWrites();
     await runStatement(this.client, 'commit');
-    this.assertWritesSucceeded();
     return result;
   }
 
   private sendWrite(text: string, values?: unknown[]): void {
-    runStatement(this.client, text, values).catch(
+    this.lastWrite = runStatement(this.client, text, values).catch(
       (error: Error) => (this.firstWriteError ??= error),
     );
   }
 
-  private assertWritesSucceeded(): void {
+  private async waitForWrites(): Promise<void> {
+    await this.lastWrite;
     if (this.firstWriteError) {
       throw this.firstWriteError;
     }

@@ -7,7 +7,7 @@ const MAX_PREPARED_PARAMETER_COUNT = 100;
 const statementNames = new Map<string, string>();
 
 /** Returns a name that makes pg prepare the statement once per connection, within fixed limits. */
-function getStatementName(text: string, parameterCount: number): string | undefined {
+function getOrCreateStatementName(text: string, parameterCount: number): string | undefined {
   const knownName = statementNames.get(text);
   const isPreparable = parameterCount > 0 && parameterCount <= MAX_PREPARED_PARAMETER_COUNT;
   if (knownName || !isPreparable || statementNames.size >= MAX_PREPARED_STATEMENT_COUNT) {
@@ -24,7 +24,7 @@ export function runStatement(
   values: unknown[] = [],
 ): Promise<pg.QueryResult> {
   return client
-    .query({ text, name: getStatementName(text, values.length) }, values)
+    .query({ text, name: getOrCreateStatementName(text, values.length) }, values)
     .catch((error: unknown) => {
       throw toQueryError(error);
     });

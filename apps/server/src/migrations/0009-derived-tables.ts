@@ -9,6 +9,7 @@ export const derivedTablesSql = `
     "searchText" text not null,
     primary key ("storeId", "searchText")
   );
+  insert into "deviceModel" select distinct "storeId", "searchText" from device;
 
   create function "addDeviceModel"() returns trigger language plpgsql as $$
   begin
@@ -27,6 +28,10 @@ export const derivedTablesSql = `
     "priceKurus" bigint not null,
     primary key ("storeId", "businessDate", kind)
   );
+  insert into "tradeTotal"
+    select "storeId", "businessDate", kind, count(*), sum("priceKurus") from "deviceTransaction"
+    where kind in ('purchase', 'sale', 'return') and "deletedAt" is null
+    group by "storeId", "businessDate", kind;
 
   create procedure "addToTradeTotal"(trade "deviceTransaction", sign integer) language plpgsql as $$
   begin
@@ -59,6 +64,10 @@ export const derivedTablesSql = `
     "amountKurus" bigint not null,
     primary key ("storeId", "businessDate", direction, "paymentMethod")
   );
+  insert into "cashTotal"
+    select "storeId", "businessDate", direction, "paymentMethod", sum("amountKurus")
+    from "cashMovement" where "reversedAt" is null
+    group by "storeId", "businessDate", direction, "paymentMethod";
 
   create procedure "addToCashTotal"(movement "cashMovement", sign integer) language plpgsql as $$
   begin

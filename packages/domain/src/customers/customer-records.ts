@@ -34,14 +34,13 @@ export async function assertCustomerExists(
   }
 }
 
-/** Returns null for a note that was written before the customer's erasure and syncs after it. */
-export async function redactLateNote<Note extends string | null | undefined>(
+/** Reports whether the mutation was made before the customer's erasure and syncs after it. */
+export async function hasLaterErasure(
   { database, storeId, occurredAt }: MutationContext,
   customerId: string | null,
-  note: Note,
-): Promise<Note | null> {
-  if (!note || !customerId) {
-    return note;
+): Promise<boolean> {
+  if (!customerId) {
+    return false;
   }
   const laterErasure = await database
     .selectFrom('auditEntry')
@@ -51,5 +50,5 @@ export async function redactLateNote<Note extends string | null | undefined>(
     .where('recordId', '=', customerId)
     .where('action', '=', 'deleted')
     .executeTakeFirst();
-  return laterErasure ? null : note;
+  return laterErasure !== undefined;
 }

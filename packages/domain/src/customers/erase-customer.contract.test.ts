@@ -110,6 +110,20 @@ it('drops the note of a correction that syncs after the erasure', async () => {
   expect(await getDevice(store, device)).toMatchObject({ history: [{ note: null }] });
 });
 
+it('drops the note of a transaction that a late correction assigns to the customer', async () => {
+  const { store, customerId, eraseCustomer } = await createStoreWithCustomer();
+  const device = await purchaseDevice(store, { note: 'Elif Hanım' });
+  await eraseCustomer();
+
+  await store.runMutation(
+    'transactions.update',
+    { transactionId: device.purchaseId, changes: { customerId } },
+    '2026-01-05T10:00:00.000Z',
+  );
+
+  expect(await getDevice(store, device)).toMatchObject({ history: [{ note: null }] });
+});
+
 it('keeps a note that is written after the erasure', async () => {
   const { store, customerId, eraseCustomer } = await createStoreWithCustomer();
   await eraseCustomer();

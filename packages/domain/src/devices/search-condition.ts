@@ -7,7 +7,7 @@ const MIN_IDENTIFIER_FRAGMENT_LENGTH = 4;
 
 const builder = expressionBuilder<StoreTables, 'device'>();
 
-/** A number without a unit is a storage size only if it is a power of two. */
+/** Without a unit, a number below 100 is a storage size only if it is a power of two. */
 function parseStorageWord(word: string): number | null {
   const match = /^(\d{1,4})(gb|tb)?$/.exec(word);
   if (!match) {
@@ -15,12 +15,7 @@ function parseStorageWord(word: string): number | null {
   }
   const [, digits, unit] = match;
   const storageGb = Number(digits) * (unit === 'tb' ? 1024 : 1);
-  return unit || Number.isInteger(Math.log2(storageGb)) ? storageGb : null;
-}
-
-/** In "iphone 13", the 13 is part of the model and must not match every IMEI that contains it. */
-function isIdentifierFragment(word: string): boolean {
-  return word.length >= MIN_IDENTIFIER_FRAGMENT_LENGTH && /\d/.test(word);
+  return unit || storageGb >= 100 || Number.isInteger(Math.log2(storageGb)) ? storageGb : null;
 }
 
 function buildWordCondition(
@@ -35,7 +30,8 @@ function buildWordCondition(
       where "storeId" = ${storeId} and ${buildContainsCondition('searchText', word)}
     )`,
   ];
-  if (isOnlyWord || isIdentifierFragment(word)) {
+  // In "iphone 13", the 13 is part of the model and must not match every IMEI that contains it.
+  if (isOnlyWord || word.length >= MIN_IDENTIFIER_FRAGMENT_LENGTH) {
     conditions.push(buildContainsCondition('device.identifierText', word));
   }
   const storageGb = parseStorageWord(word);

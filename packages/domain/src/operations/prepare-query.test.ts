@@ -22,7 +22,7 @@ it('builds the statement once', async () => {
   const queryDifference = prepareQuery(buildQuery);
 
   await queryDifference(database, { left: 1, right: 1 });
-  await queryDifference(database, { left: 7, right: 2 });
+  await queryDifference(database, { right: 2, left: 7 });
 
   expect(buildQuery).toHaveBeenCalledOnce();
 });

@@ -8,6 +8,9 @@ import {
 } from 'kysely';
 import type { StoreTables } from '../tables';
 
+// The optional fields of an input have thousands of combinations.
+const MAX_CACHED_QUERY_COUNT = 100;
+
 /** One expression for each value that is not `undefined`. */
 type Placeholders<Values> = {
   [Name in keyof Values]: Expression<Exclude<Values[Name], undefined>>;
@@ -26,6 +29,11 @@ class Placeholder<Name> {
   }
 }
 
+function listDefinedNames<Values extends object>(values: Values): (keyof Values)[] {
+  const names = Object.keys(values) as (keyof Values)[];
+  return names.filter((name) => values[name] !== undefined).sort();
+}
+
 function createPlaceholders<Values>(names: (keyof Values)[]): Placeholders<Values> {
   const entries = names.map((name) => [name, sql.val(new Placeholder(name))]);
   return Object.fromEntries(entries) as Placeholders<Values>;
@@ -33,7 +41,8 @@ function createPlaceholders<Values>(names: (keyof Values)[]): Placeholders<Value
 
 /**
  * Building a statement takes longer than running most of them. `buildQuery` therefore runs only
- * once for each Kysely instance and each combination of defined values.
+ * once for each Kysely instance and each combination of defined values. The instance's plugins
+ * also see the statement only once.
  */
 export function prepareQuery<Values extends object, Row = unknown, Tables = StoreTables>(
   buildQuery: (
@@ -41,17 +50,19 @@ export function prepareQuery<Values extends object, Row = unknown, Tables = Stor
     placeholders: Placeholders<Values>,
   ) => Compilable<Row> | RawBuilder<Row>,
 ): PreparedQuery<Values, Row, Tables> {
-  const queriesByDatabase = new WeakMap<Kysely<Tables>, Record<string, CompiledQuery<Row>>>();
+  const queriesByDatabase = new WeakMap<Kysely<Tables>, Map<string, CompiledQuery<Row>>>();
 
   function compileQuery(database: Kysely<Tables>, values: Values): CompiledQuery<Row> {
-    const queries = queriesByDatabase.get(database) ?? {};
+    const queries = queriesByDatabase.get(database) ?? new Map<string, CompiledQuery<Row>>();
     queriesByDatabase.set(database, queries);
-    const names = (Object.keys(values) as (keyof Values)[]).filter(
-      (name) => values[name] !== undefined,
-    );
-    return (queries[names.join()] ??= buildQuery(database, createPlaceholders(names)).compile(
-      database,
-    ));
+    const names = listDefinedNames(values);
+    const cacheKey = names.join();
+    const query =
+      queries.get(cacheKey) ?? buildQuery(database, createPlaceholders(names)).compile(database);
+    if (queries.size < MAX_CACHED_QUERY_COUNT) {
+      queries.set(cacheKey, query);
+    }
+    return query;
   }
 
   return async (database, values) => {

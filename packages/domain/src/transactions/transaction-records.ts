@@ -1,7 +1,7 @@
 import { sql, type Insertable, type SelectQueryBuilder } from 'kysely';
 import type { AuditedRecord } from '../audit/record-change';
 import type { AuditRecordType } from '../audit/tables';
-import { redactLateNote } from '../customers/customer-records';
+import { hasLaterErasure } from '../customers/customer-records';
 import { getDeviceName } from '../devices/device-text';
 import type { DeviceRow } from '../devices/tables';
 import { DomainError } from '../errors';
@@ -42,7 +42,7 @@ export async function insertTransaction(
     businessDate: getBusinessDate(context.occurredAt),
     ...transaction,
     customerId,
-    note: await redactLateNote(context, customerId, note),
+    note: note && (await hasLaterErasure(context, customerId)) ? null : note,
   };
   await insertNextTransaction(context.database, columns);
   return columns;

@@ -1,7 +1,7 @@
 import { object, type InferType } from 'yup';
 import { recordUpdate } from '../audit/record-change';
 import { paymentMethodSchema } from '../cash/cash-schemas';
-import { assertCustomerExists, redactLateNote } from '../customers/customer-records';
+import { assertCustomerExists, hasLaterErasure } from '../customers/customer-records';
 import { getDeviceOrThrow } from '../devices/device-records';
 import { assertSellerPresent } from '../devices/record-purchase';
 import { DomainError } from '../errors';
@@ -78,6 +78,18 @@ async function correctDependentRows(
   }
 }
 
+/** A correction that syncs after its customer's erasure must not add a note to that customer. */
+async function getCorrectedNote(
+  context: MutationContext,
+  transaction: DeviceTransactionRow,
+  { customerId = transaction.customerId, note = transaction.note }: Changes,
+): Promise<string | null> {
+  if (await hasLaterErasure(context, customerId)) {
+    return customerId === transaction.customerId ? transaction.note : null;
+  }
+  return note;
+}
+
 export const updateTransaction = defineMutation({
   permission: 'editPrices',
   input: object({ transactionId: idSchema.required(), changes: changesSchema.required() }).exact(),
@@ -93,8 +105,7 @@ export const updateTransaction = defineMutation({
       assertSellerPresent(device.condition, fields.customerId);
     }
 
-    const { customerId = transaction.customerId } = fields;
-    const note = await redactLateNote(context, customerId, fields.note);
+    const note = await getCorrectedNote(context, transaction, changes);
     const columns = { priceKurus: settlement?.priceKurus, ...fields, note };
     const priceEnteredBy = columns.priceKurus
       ? context.membership.userId
@@ -103,11 +114,12 @@ export const updateTransaction = defineMutation({
     await correctDependentRows(context, transaction, changes);
 
     const newSettlement = settlement && (await getSettlementValues(context, transactionId));
+    // A note that the erasure removed must not remain in the audit entry.
     await recordUpdate(
       context,
       toAuditedRecord(transaction, device),
       { ...transaction, ...previousSettlement },
-      { ...columns, ...newSettlement },
+      { ...columns, ...newSettlement, note: note === changes.note ? note : undefined },
     );
     return { transactionId };
   },

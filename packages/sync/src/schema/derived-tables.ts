@@ -1,6 +1,3 @@
-const SUBTRACT_OLD_DEVICE_SQL = buildDeviceTotalUpdateSql('old.id', -1);
-const ADD_NEW_DEVICE_SQL = buildDeviceTotalUpdateSql('new.id', 1);
-
 /** Returns a statement that adds the stored device to `deviceTotal`, or subtracts it. */
 function buildDeviceTotalUpdateSql(deviceId: string, sign: 1 | -1): string {
   return `
@@ -23,15 +20,20 @@ export const derivedTableSchemaSql = `
     storeId text, searchText text, status text, deviceCount integer,
     primary key (storeId, searchText, status)
   ) without rowid;
+  insert into deviceTotal
+    select storeId, searchText, status, count(*) from device where deletedAt is null
+    group by storeId, searchText, status;
   create view deviceModel as select storeId, searchText from deviceTotal;
 
   -- "insert or replace" fires no delete trigger for the row that it replaces.
   create trigger deviceTotal_before_insert before insert on device
     begin ${buildDeviceTotalUpdateSql('new.id', -1)} end;
-  create trigger deviceTotal_after_insert after insert on device begin ${ADD_NEW_DEVICE_SQL} end;
+  create trigger deviceTotal_after_insert after insert on device
+    begin ${buildDeviceTotalUpdateSql('new.id', 1)} end;
   create trigger deviceTotal_before_update before update on device
-    begin ${SUBTRACT_OLD_DEVICE_SQL} end;
-  create trigger deviceTotal_after_update after update on device begin ${ADD_NEW_DEVICE_SQL} end;
+    begin ${buildDeviceTotalUpdateSql('old.id', -1)} end;
+  create trigger deviceTotal_after_update after update on device
+    begin ${buildDeviceTotalUpdateSql('new.id', 1)} end;
   create trigger deviceTotal_before_delete before delete on device
-    begin ${SUBTRACT_OLD_DEVICE_SQL} end;
+    begin ${buildDeviceTotalUpdateSql('old.id', -1)} end;
 `;

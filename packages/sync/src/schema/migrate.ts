@@ -8,7 +8,7 @@ import { smsConfirmationSchemaSql } from './sms-confirmations';
 import { tradingSchemaSql } from './trading';
 
 /** `PRAGMA user_version` holds the number of applied migrations. Released ones never change. */
-const MIGRATIONS = [
+export const MIGRATIONS = [
   [
     localSchemaSql,
     tradingSchemaSql,
@@ -16,8 +16,8 @@ const MIGRATIONS = [
     documentSchemaSql,
     countSchemaSql,
     accessorySchemaSql,
-    derivedTableSchemaSql,
   ].join(''),
+  derivedTableSchemaSql,
 ];
 
 export async function migrateReplica(sqlite: SqliteConnection): Promise<void> {
