@@ -6,7 +6,6 @@ import {
 } from '@phone-shop/domain';
 import type { FastifyRequest } from 'fastify';
 import { authenticateRequest, getSessionMembershipOrThrow } from '../auth/sessions';
-import { toStoreDatabase } from '../database/tables';
 import type { ServerContext } from '../server-context';
 import { storeInputSchema } from './trpc';
 
@@ -20,5 +19,5 @@ export async function authorizeStoreRequest(
   const { storeId } = validateInput(storeInputSchema, request.params);
   const membership = getSessionMembershipOrThrow(session, storeId);
   assertPermission(membership, permission);
-  return { database: toStoreDatabase(server.database), storeId, membership };
+  return { database: server.database, storeId, membership };
 }

@@ -9,7 +9,6 @@ import {
   type QueryName,
 } from '@phone-shop/domain';
 import { authenticateRequest, getSessionMembershipOrThrow } from '../auth/sessions';
-import { toStoreDatabase } from '../database/tables';
 import { applyDirectMutation } from '../sync/apply-direct-mutation';
 import { storeInputSchema, type RequestContext } from './trpc';
 
@@ -27,8 +26,7 @@ export async function callQuery(
   const session = await authenticateRequest(server, authorizationHeader);
   const { storeId, ...input } = validateInput(storeInputSchema, rawInput);
   const membership = getSessionMembershipOrThrow(session, storeId);
-  const database = toStoreDatabase(server.database);
-  return executeQuery({ database, storeId, membership }, name, input);
+  return executeQuery({ database: server.database, storeId, membership }, name, input);
 }
 
 /** `applyDirectMutation` checks the membership and the permission under the store lock. */

@@ -20,8 +20,3 @@ export interface ServerTables
     SyncTables {}
 
 export type ServerDatabase = Kysely<ServerTables>;
-
-/** Unlike `$pickTables`, returns the same instance, whose prepared queries are already compiled. */
-export function toStoreDatabase(database: ServerDatabase): Kysely<StoreTables> {
-  return database as unknown as Kysely<StoreTables>;
-}

@@ -7,7 +7,6 @@ import {
   type QueuedMutation,
   type RequiredPermission,
 } from '@phone-shop/domain';
-import { toStoreDatabase } from '../database/tables';
 import { getActiveMembershipOrThrow } from '../memberships/membership-records';
 import { writeNotifications } from '../notifications/write-notifications';
 import type { ServerContext } from '../server-context';
@@ -37,7 +36,7 @@ export function createMutationContext(
   const events: DomainEvent[] = [];
   return {
     ...lock,
-    database: toStoreDatabase(lock.transaction),
+    database: lock.transaction,
     membership,
     mutationId: mutation?.id ?? randomUUID(),
     // A time in the future comes from a phone whose clock is ahead, and is clamped.
