@@ -11,7 +11,7 @@ import { endMembership } from '../memberships/change-membership';
 import { listActiveMembers } from '../memberships/membership-records';
 import type { ServerContext } from '../server-context';
 import type { StoreLock } from '../sync/store-lock';
-import { markAccountsChanged } from './account-changes';
+import { markStoreAccountsChanged } from './account-changes';
 import { lockUserStores, writeUserName } from './update-user';
 
 const ANONYMOUS_NAMES: Record<Language, string> = { en: 'Deleted user', tr: 'Silinmiş kullanıcı' };
@@ -58,15 +58,7 @@ function assertDeletable(outcomes: StoreDeletionOutcome[], confirmedStoreIds: st
 
 /** Also refreshes the accounts of the pending invitees, whose invitations go with the store. */
 async function deleteStore({ transaction, storeId }: StoreLock): Promise<void> {
-  const invitees = await transaction
-    .selectFrom('membership')
-    .innerJoin('user', 'user.email', 'membership.inviteEmail')
-    .select('user.id')
-    .where('storeId', '=', storeId)
-    .where('status', '=', 'invited')
-    .execute();
-  const inviteeIds = invitees.map(({ id }) => id);
-  await markAccountsChanged(transaction, inviteeIds);
+  await markStoreAccountsChanged(transaction, storeId, ['invited']);
   await transaction.deleteFrom('store').where('id', '=', storeId).execute();
 }
 

@@ -8,7 +8,6 @@ import {
   validateInput,
   type FileVariant,
   type StoreDocument,
-  type SyncedTableName,
 } from '@phone-shop/domain';
 import { errorCodes, type FastifyInstance, type FastifyRequest } from 'fastify';
 import { object } from 'yup';
@@ -29,7 +28,7 @@ async function authorizeRequest(
   const { userId } = await authenticateRequest(server, request.headers.authorization);
   const { storeId, documentId } = validateInput(parametersSchema, request.params);
   const membership = await getActiveMembershipOrThrow(server.database, storeId, userId);
-  const database = server.database.$pickTables<SyncedTableName>();
+  const { database } = server;
   const document = await getDocumentOrThrow({ database, storeId, membership }, documentId);
   return { userId, document };
 }

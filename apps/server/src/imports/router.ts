@@ -4,7 +4,6 @@ import {
   IMPORT_KINDS,
   MAX_IMPORT_COLUMN_COUNT,
   MAX_IMPORT_ROW_COUNT,
-  type SyncedTableName,
 } from '@phone-shop/domain';
 import { array, number, string } from 'yup';
 import { createParser, createRouter, storeInputSchema, storeProcedure } from '../api/trpc';
@@ -41,7 +40,7 @@ export const importRouter = createRouter({
     .meta({ permission: 'owner' })
     .input(createParser(previewSchema))
     .query(({ ctx: { server, membership }, input: { storeId, ...request } }) => {
-      const database = server.database.$pickTables<SyncedTableName>();
+      const { database } = server;
       return previewImport(server, { database, storeId, membership }, request);
     }),
 

@@ -1,5 +1,5 @@
 import { normalizePhoneNumber, type StoreFields } from '@phone-shop/domain';
-import { markAccountsChanged } from '../accounts/account-changes';
+import { markStoreAccountsChanged } from '../accounts/account-changes';
 import type { ServerMutationContext } from '../sync/run-store-mutation';
 
 export async function updateStore(
@@ -12,15 +12,5 @@ export async function updateStore(
     .where('id', '=', storeId)
     .execute();
 
-  const membersAndInvitees = await transaction
-    .selectFrom('membership')
-    .innerJoin('user', 'user.email', 'membership.inviteEmail')
-    .select('user.id')
-    .where('storeId', '=', storeId)
-    .where('status', '!=', 'removed')
-    .execute();
-  await markAccountsChanged(
-    transaction,
-    membersAndInvitees.map(({ id }) => id),
-  );
+  await markStoreAccountsChanged(transaction, storeId, ['active', 'invited']);
 }

@@ -31,10 +31,10 @@ const insertOutcomes = prepareQuery<
   ServerTables
 >((database, { storeId, outcomesJson }) => {
   const rows = sql`
-      select ${storeId}, "mutationId", result::text, "errorCode"
-      from json_to_recordset(${outcomesJson})
-        as outcome ("mutationId" uuid, result json, "errorCode" text)
-    `;
+    select ${storeId}, "mutationId", result::text, "errorCode"
+    from json_to_recordset(${outcomesJson})
+      as outcome ("mutationId" uuid, result json, "errorCode" text)
+  `;
   return database
     .insertInto('mutationOutcome')
     .columns(['storeId', 'id', 'resultJson', 'errorCode'])

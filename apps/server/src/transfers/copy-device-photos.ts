@@ -3,6 +3,7 @@ import {
   DomainError,
   FILE_VARIANTS,
   getCreationColumns,
+  insertRow,
   type DocumentKey,
   type DocumentRow,
   type MutationContext,
@@ -84,19 +85,16 @@ export async function copyDevicePhotos(
       { storeId: destination.storeId, documentId: copyId },
     );
     if (isCopied) {
-      await destination.database
-        .insertInto('document')
-        .values({
-          ...photo,
-          ...getCreationColumns(destination),
-          id: copyId,
-          deviceId: destination.deviceId,
-          transactionId: null,
-          publicPurchaseId:
-            photo.publicPurchaseId === sourcePurchaseId ? destinationPurchaseId : null,
-          createdAt: photo.createdAt,
-        })
-        .execute();
+      await insertRow(destination, 'document', {
+        ...photo,
+        ...getCreationColumns(destination),
+        id: copyId,
+        deviceId: destination.deviceId,
+        transactionId: null,
+        publicPurchaseId:
+          photo.publicPurchaseId === sourcePurchaseId ? destinationPurchaseId : null,
+        createdAt: photo.createdAt,
+      });
     }
   }
 }

@@ -4,6 +4,7 @@ import { getDeviceOrThrow } from '../devices/device-records';
 import { DomainError } from '../errors';
 import { getCreationColumns, type QueryContext } from '../operations/context';
 import { defineMutation } from '../operations/define-operation';
+import { insertRow } from '../operations/rows';
 import { idSchema, nameSchema } from '../operations/schemas';
 import type { TransactionKind } from '../transactions/tables';
 import { getTransactionOrThrow } from '../transactions/transaction-records';
@@ -71,20 +72,17 @@ export const attachDocument = defineMutation({
       await assertCustomerNotErased(context, customerId);
     }
 
-    await context.database
-      .insertInto('document')
-      .values({
-        ...getCreationColumns(context),
-        id: documentId,
-        type,
-        mimeType,
-        fileName,
-        deviceId,
-        customerId: isDevicePhoto ? null : customerId,
-        transactionId: owner.transactionId,
-        requiredPermission: getRequiredPermission(type, transactionKind),
-      })
-      .execute();
+    await insertRow(context, 'document', {
+      ...getCreationColumns(context),
+      id: documentId,
+      type,
+      mimeType,
+      fileName,
+      deviceId,
+      customerId: isDevicePhoto ? null : customerId,
+      transactionId: owner.transactionId,
+      requiredPermission: getRequiredPermission(type, transactionKind),
+    });
     return { documentId };
   },
 });
